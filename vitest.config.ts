@@ -1,0 +1,43 @@
+import { defineConfig } from 'vitest/config';
+
+const emulatorTimeouts = {
+  testTimeout: 120_000,
+  hookTimeout: 120_000,
+  expect: { poll: { timeout: 30_000 } },
+};
+
+export default defineConfig({
+  cacheDir: '.cache/vitest',
+  test: {
+    maxWorkers: 2,
+    projects: [
+      {
+        test: {
+          name: 'unit',
+          include: ['{core,backend,backoffice,dev}/test/**/*.test.ts'],
+          setupFiles: ['test/support/seedProperties.ts'],
+          testTimeout: 60_000,
+        },
+      },
+      {
+        test: {
+          name: 'server',
+          include: ['test/{server,rules}/**/*.test.ts'],
+          globalSetup: ['test/server/globalSetup.ts'],
+          ...emulatorTimeouts,
+        },
+      },
+      {
+        test: {
+          name: 'races',
+          include: ['test/races/**/*.test.ts'],
+          globalSetup: ['test/races/globalSetup.ts'],
+          ...emulatorTimeouts,
+        },
+      },
+      {
+        test: { name: 'fix', include: ['test/fix/**/*.test.ts'], ...emulatorTimeouts },
+      },
+    ],
+  },
+});
