@@ -1,0 +1,74 @@
+import type { EpochMs, Lots, Vnd } from '../units';
+import type { LedgerTotals } from './ledger';
+
+/** What one contract contributes to margin, so that a margin check reads no list. */
+export type Exposure = {
+  netQty: Lots;
+  /** In ticks, never rounded to a whole tick. Zero when flat. */
+  avgPrice: number;
+  /** Unfilled lots of open orders that are not reduce-only. */
+  openBuyQty: Lots;
+  openSellQty: Lots;
+};
+
+export type AccountValuation = {
+  equityVnd: Vnd;
+  usedMarginVnd: Vnd;
+  freeMarginVnd: Vnd;
+  maintenanceMarginVnd: Vnd;
+  /** Equity over maintenance margin (1 is 100%), or null when flat. */
+  marginRatio: number | null;
+};
+
+/** `accounts/{userId}`. The valuation is as of the last commit; `valueAccount` gives the live one. */
+export type Account = AccountValuation & {
+  userId: string;
+  /** Incremented by every change to the user's orders, positions or money. */
+  version: number;
+  balanceVnd: Vnd;
+  exposures: Record<string, Exposure>;
+  ledgerEntryCount: number;
+  ledgerTotals: LedgerTotals;
+  /** When the current margin call began, or null outside one. */
+  marginCallSince: EpochMs | null;
+  /** A closed account accepts no order and no deposit. */
+  isClosed: boolean;
+};
+
+export function createAccount(userId: string): Account {
+  return {
+    userId,
+    version: 0,
+    balanceVnd: 0,
+    equityVnd: 0,
+    usedMarginVnd: 0,
+    freeMarginVnd: 0,
+    maintenanceMarginVnd: 0,
+    marginRatio: null,
+    exposures: {},
+    ledgerEntryCount: 0,
+    ledgerTotals: { Deposit: 0, Withdrawal: 0, RealisedPnl: 0, Fee: 0 },
+    marginCallSince: null,
+    isClosed: false,
+  };
+}
+
+/** Derives free margin and the margin ratio from the three independent figures. */
+export function completeValuation({
+  equityVnd,
+  usedMarginVnd,
+  maintenanceMarginVnd,
+}: Omit<AccountValuation, 'freeMarginVnd' | 'marginRatio'>): AccountValuation {
+  return {
+    equityVnd,
+    usedMarginVnd,
+    maintenanceMarginVnd,
+    freeMarginVnd: equityVnd - usedMarginVnd,
+    marginRatio: maintenanceMarginVnd === 0 ? null : equityVnd / maintenanceMarginVnd,
+  };
+}
+
+/** Returns the document id of a record whose own id is unique only per user. */
+export function getUserScopedId(userId: string, id: string): string {
+  return `${userId}_${id}`;
+}

@@ -1,0 +1,4 @@
+export * from './callables';
+export * from './refusal';
+export * from './schemas';
+export * from './types';

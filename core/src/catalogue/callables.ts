@@ -1,0 +1,3 @@
+import type { CallableSpecs } from '../api/types';
+
+export const catalogueCallables = {} satisfies CallableSpecs;

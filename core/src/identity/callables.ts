@@ -1,0 +1,5 @@
+import type { CallableSpecs } from '../api/types';
+
+export type IdentityRefusalCode = 'InvalidPhone' | 'WrongCode' | 'CodeExpired' | 'OtpLocked';
+
+export const identityCallables = {} satisfies CallableSpecs;

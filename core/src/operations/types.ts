@@ -1,0 +1,20 @@
+import type { EpochMs } from '../units';
+
+/** `incidents/{id}`: a disagreement that operations must resolve. */
+export type Incident = {
+  id: string;
+  kind: 'UnmatchedFill' | 'ExchangePositionMismatch' | 'BalanceMismatch' | 'FillPositionMismatch';
+  userId: string | null;
+  symbol: string | null;
+  details: Record<string, string | number | null>;
+  isResolved: boolean;
+  createdAt: EpochMs;
+};
+
+/** `gateway/status`. */
+export type GatewayStatus = {
+  instanceId: string;
+  startedAt: EpochMs;
+  isExchangeConnected: boolean;
+  updatedAt: EpochMs;
+};
