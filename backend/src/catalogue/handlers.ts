@@ -1,0 +1,4 @@
+import type { catalogueCallables } from '@phusa/core';
+import type { Handlers } from '../functions/types';
+
+export const catalogueHandlers: Handlers<typeof catalogueCallables> = {};

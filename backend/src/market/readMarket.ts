@@ -1,0 +1,48 @@
+import {
+  type Board,
+  BOARD_ID,
+  type Contract,
+  decodeBoardRow,
+  type MarketSnapshot,
+  type Quote,
+  type QuoteDetail,
+  splitBoardRows,
+  STALE_AFTER_MS,
+} from '@phusa/core';
+import type { DocumentReference, DocumentSnapshot, Firestore } from 'firebase-admin/firestore';
+import { getContracts } from '../store/collections';
+import { defineCollection } from '../store/defineCollection';
+
+export const getQuoteDetails = defineCollection<QuoteDetail>('quotes');
+
+export function getBoardRef(db: Firestore): DocumentReference<Board> {
+  return db.doc(`quotes/${BOARD_ID}`) as DocumentReference<Board>;
+}
+
+/** Reads the contracts and quotes of `symbols` in one round trip. An unlisted symbol is left out. */
+export async function readMarket(
+  db: Firestore,
+  symbols: Iterable<string>,
+): Promise<MarketSnapshot> {
+  const contractRefs = [...new Set(symbols)].map(symbol => getContracts(db).doc(symbol));
+  const [boardSnapshot, ...contractSnapshots] = await db.getAll(getBoardRef(db), ...contractRefs);
+  const contracts = new Map(
+    contractSnapshots
+      .filter(snapshot => snapshot.exists)
+      .map(snapshot => [snapshot.id, snapshot.data() as Contract]),
+  );
+  return { contracts, quotes: decodeQuotes(boardSnapshot) };
+}
+
+/** The board's age is measured on the database's clock, which no process can skew. */
+function decodeQuotes(boardSnapshot: DocumentSnapshot): Map<string, Quote> {
+  const { readTime, updateTime } = boardSnapshot;
+  if (!updateTime) {
+    return new Map();
+  }
+  const isBoardFresh = readTime.toMillis() - updateTime.toMillis() < STALE_AFTER_MS;
+  const quotes = splitBoardRows(boardSnapshot.data() as Board).map(decodeBoardRow);
+  return new Map(
+    quotes.map(quote => [quote.symbol, isBoardFresh ? quote : { ...quote, isFeedFresh: false }]),
+  );
+}

@@ -1,0 +1,3 @@
+import type { ScheduledJob } from '../functions/types';
+
+export const reconciliationJobs: Record<string, ScheduledJob> = {};

@@ -1,0 +1,14 @@
+import type { AuditEntry } from '@phusa/core';
+import type { WriteBatch } from 'firebase-admin/firestore';
+import type { BackendContext } from '../context';
+import { getAudit } from '../store/collections';
+
+/** Adds the audit entry to the `batch` of the change, so that neither is stored without the other. */
+export function writeAuditEntry(
+  { db, clock }: Pick<BackendContext, 'db' | 'clock'>,
+  batch: WriteBatch,
+  entry: Omit<AuditEntry, 'id' | 'createdAt'>,
+): void {
+  const entryRef = getAudit(db).doc();
+  batch.create(entryRef, { ...entry, id: entryRef.id, createdAt: clock.now() });
+}

@@ -1,0 +1,4 @@
+import type { staffCallables } from '@phusa/core';
+import type { Handlers } from '../functions/types';
+
+export const staffHandlers: Handlers<typeof staffCallables> = {};
