@@ -1,0 +1,3 @@
+export default function InboxNotifier(): null {
+  return null;
+}

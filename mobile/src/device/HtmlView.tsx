@@ -1,0 +1,5 @@
+export type HtmlViewComponent = typeof HtmlView;
+
+export default function HtmlView(): null {
+  return null;
+}

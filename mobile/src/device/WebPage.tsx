@@ -1,0 +1,5 @@
+export type WebPageComponent = typeof WebPage;
+
+export default function WebPage(): null {
+  return null;
+}

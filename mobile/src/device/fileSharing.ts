@@ -1,0 +1,3 @@
+export type FileSharing = object;
+
+export const fileSharing: FileSharing = {};

@@ -1,0 +1,3 @@
+export type SecureStorage = object;
+
+export const secureStorage: SecureStorage = {};

@@ -1,0 +1,3 @@
+export default function ChartScreen(): null {
+  return null;
+}

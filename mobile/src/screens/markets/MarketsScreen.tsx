@@ -1,0 +1,3 @@
+export default function MarketsScreen(): null {
+  return null;
+}

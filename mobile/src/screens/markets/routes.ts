@@ -1,0 +1,3 @@
+import type { AreaRoutes } from '../../navigation/types';
+
+export const marketRoutes = {} satisfies AreaRoutes;

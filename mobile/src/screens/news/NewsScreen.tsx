@@ -1,0 +1,3 @@
+export default function NewsScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export default function TradeScreen(): null {
+  return null;
+}
