@@ -1,0 +1,3 @@
+export default function HtmlView(): null {
+  return null;
+}

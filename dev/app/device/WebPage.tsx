@@ -1,0 +1,3 @@
+export default function WebPage(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+import type { Camera } from '@phusa/mobile/src/device/camera';
+
+export const camera: Camera = {};

@@ -1,0 +1,3 @@
+import type { FileSharing } from '@phusa/mobile/src/device/fileSharing';
+
+export const fileSharing: FileSharing = {};

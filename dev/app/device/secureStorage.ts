@@ -1,0 +1,3 @@
+import type { SecureStorage } from '@phusa/mobile/src/device/secureStorage';
+
+export const secureStorage: SecureStorage = {};

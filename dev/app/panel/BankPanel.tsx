@@ -1,0 +1,3 @@
+export default function BankPanel(): null {
+  return null;
+}

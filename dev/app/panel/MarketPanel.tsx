@@ -1,0 +1,3 @@
+export default function MarketPanel(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export default function ReviewPanel(): null {
+  return null;
+}

@@ -1,0 +1,7 @@
+import type { CommandDependencies } from '../commands/commands';
+
+export type BankCommands = object;
+
+export function createBankCommands(_dependencies: CommandDependencies): BankCommands {
+  return {};
+}

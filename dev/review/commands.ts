@@ -1,0 +1,7 @@
+import type { CommandDependencies } from '../commands/commands';
+
+export type ReviewCommands = object;
+
+export function createReviewCommands(_dependencies: CommandDependencies): ReviewCommands {
+  return {};
+}

@@ -1,0 +1,3 @@
+import type { Seed } from './seedDatabase';
+
+export const seedCandles: Seed = async () => {};

@@ -1,0 +1,3 @@
+import type { Seed } from './seedDatabase';
+
+export const seedContracts: Seed = async () => {};

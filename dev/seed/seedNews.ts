@@ -1,0 +1,3 @@
+import type { Seed } from './seedDatabase';
+
+export const seedNews: Seed = async () => {};

@@ -1,0 +1,5 @@
+import { startTestStack } from '../support/startTestStack';
+
+export default function setUpStack() {
+  return startTestStack();
+}

@@ -1,0 +1,23 @@
+import { randomUUID } from 'node:crypto';
+import { createCommandClient, type RunCommand } from '../../dev/commands/client';
+import { getConsecutivePorts, getLocalUrl } from '../../dev/stack/addresses';
+import { createDevContext } from '../../dev/stack/devContext';
+
+let sharedContext;
+
+export function getPorts() {
+  return getConsecutivePorts(Number(process.env.PHUSA_TEST_PORT));
+}
+
+/** Returns admin access to the running stack's project. */
+export function getContext() {
+  return (sharedContext ??= createDevContext(getPorts()));
+}
+
+/** Returns an empty project on the same emulators, which the stack's gateway and functions do not see. */
+export function createIsolatedContext() {
+  return createDevContext(getPorts(), `demo-${randomUUID().slice(0, 8)}`);
+}
+
+export const runCommand: RunCommand = (name, ...parameters) =>
+  createCommandClient(getLocalUrl(getPorts().app))(name, ...parameters);

@@ -1,0 +1,34 @@
+// Runs a stack with still prices and no saved data: forked by a test run, or
+// started with `npm run test:stack` so that several runs can share it.
+import { rmSync } from 'node:fs';
+import { join } from 'node:path';
+import { parseArgs } from 'node:util';
+import { findFreePorts } from '../../dev/stack/ports';
+import { runStack } from '../../dev/stack/runStack';
+import { ROOT_DIRECTORY } from '../../scripts/bundleNodeEntry';
+
+const { values } = parseArgs({
+  options: {
+    functions: { type: 'string', default: 'serial' },
+    web: { type: 'string', default: 'live' },
+  },
+});
+const ports = await findFreePorts();
+const dataDirectory = join(ROOT_DIRECTORY, '.data', `test-${ports.app}`);
+
+await runStack({
+  ports,
+  functionsMode: values.functions,
+  webMode: values.web,
+  dataDirectory,
+  isPersistent: false,
+  isSelfDriven: false,
+  hasRealHours: false,
+});
+process.on('exit', () => rmSync(dataDirectory, { recursive: true, force: true }));
+
+if (process.send) {
+  process.send(ports.app);
+} else {
+  console.log(`Ready. Run tests against this stack with PHUSA_TEST_PORT=${ports.app}`);
+}
