@@ -1,1 +1,3 @@
+export * from './builder';
+export * from './chunks';
 export * from './types';

@@ -1,0 +1,68 @@
+import {
+  type Candle,
+  type CandleChunk,
+  type CandleChunkKey,
+  DAY_MS,
+  decodeChunk,
+  encodeChunk,
+  getChunkId,
+  getChunkKey,
+  mergeCandles,
+  type Timeframe,
+} from '@phusa/core';
+import { type Firestore, Timestamp } from 'firebase-admin/firestore';
+import { defineCollection } from '../store/defineCollection';
+
+export type CandleRecord = { symbol: string; timeframe: Timeframe; candle: Candle };
+
+type StoredChunk = CandleChunk & { expiresAt?: Timestamp };
+type ChunkUpdate = { key: CandleChunkKey; candles: Candle[] };
+
+/** Hourly and daily candles never expire. */
+const RETENTION_MS: Partial<Record<Timeframe, number>> = {
+  '1m': 30 * DAY_MS,
+  '5m': 90 * DAY_MS,
+  '15m': 365 * DAY_MS,
+};
+
+export const getCandleChunks = defineCollection<StoredChunk>('candles');
+
+/**
+ * Merges `records` into their chunks in one commit. Idempotent, and an outdated version of a
+ * candle never replaces a later one. Calls for the same symbol must not overlap.
+ */
+export async function storeCandles(db: Firestore, records: CandleRecord[]): Promise<void> {
+  if (records.length === 0) {
+    return;
+  }
+  const updates = groupByChunk(records);
+  const snapshots = await db.getAll(
+    ...updates.map(({ key }) => getCandleChunks(db).doc(getChunkId(key))),
+  );
+  const batch = db.batch();
+  snapshots.forEach((snapshot, index) => {
+    const { key, candles } = updates[index];
+    const storedCandles = snapshot.exists ? decodeChunk(snapshot.data() as StoredChunk) : [];
+    batch.set(snapshot.ref, addExpiry(encodeChunk(key, mergeCandles(storedCandles, candles))));
+  });
+  await batch.commit();
+}
+
+function groupByChunk(records: CandleRecord[]): ChunkUpdate[] {
+  const updatesById = new Map<string, ChunkUpdate>();
+  for (const { symbol, timeframe, candle } of records) {
+    const key = getChunkKey(symbol, timeframe, candle.t);
+    const chunkId = getChunkId(key);
+    const update = updatesById.get(chunkId) ?? { key, candles: [] };
+    update.candles.push(candle);
+    updatesById.set(chunkId, update);
+  }
+  return [...updatesById.values()];
+}
+
+function addExpiry(chunk: CandleChunk): StoredChunk {
+  const retentionMs = RETENTION_MS[chunk.tf];
+  return retentionMs === undefined
+    ? chunk
+    : { ...chunk, expiresAt: Timestamp.fromMillis(chunk.startsAt + retentionMs) };
+}
