@@ -1,3 +1,3 @@
-export const en = {};
+export const en = { title: 'Inbox', titleUnread: 'Inbox, unread messages' };
 
-export const vi: typeof en = {};
+export const vi: typeof en = { title: 'Hộp thư', titleUnread: 'Hộp thư, có tin chưa đọc' };
