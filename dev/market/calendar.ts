@@ -1,0 +1,23 @@
+import type { TradingCalendar } from '@phusa/backend/market/types';
+import type { EpochMs, IsoDate } from '@phusa/core';
+
+export function getUtcDate(time: EpochMs): IsoDate {
+  return new Date(time).toISOString().slice(0, 10);
+}
+
+const getAlwaysOpenState: TradingCalendar = (_contract, now) => ({
+  isOpen: true,
+  changesAt: null,
+  tradingDay: getUtcDate(now),
+});
+
+/** Follows `hours`, except that a session closed by hand stays closed. */
+export function createSimulatedCalendar(
+  isSessionOpen: (symbol: string) => boolean,
+  hours: TradingCalendar = getAlwaysOpenState,
+): TradingCalendar {
+  return (contract, now) => {
+    const state = hours(contract, now);
+    return isSessionOpen(contract.symbol) ? state : { ...state, isOpen: false, changesAt: null };
+  };
+}
