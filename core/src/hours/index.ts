@@ -1,1 +1,4 @@
+export * from './sessionState';
+export * from './sessionText';
+export { listSessionWindows } from './sessionWindows';
 export * from './types';

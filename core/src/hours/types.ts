@@ -1,4 +1,7 @@
+import type { Contract } from '../contracts';
 import type { EpochMs, IsoDate } from '../units';
+
+export type TradingHours = Pick<Contract, 'sessions' | 'holidays'>;
 
 export type SessionWindow = { opensAt: EpochMs; closesAt: EpochMs };
 
