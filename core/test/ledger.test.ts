@@ -24,3 +24,21 @@ test('a fraction of a đồng cannot be posted', () => {
     postToLedger(createAccount('user'), { ...source, kind: 'Fee', amountVnd: -0.5 }),
   ).toThrow(RangeError);
 });
+
+test('an entry is never dated before the previous one', () => {
+  const { account } = postToLedger(createAccount('user'), {
+    ...source,
+    kind: 'Deposit',
+    amountVnd: 1,
+    createdAt: 2000,
+  });
+
+  const { entry } = postToLedger(account, {
+    ...source,
+    kind: 'Fee',
+    amountVnd: -1,
+    createdAt: 1000,
+  });
+
+  expect(entry.createdAt).toBe(2000);
+});

@@ -29,6 +29,8 @@ export type Account = AccountValuation & {
   exposures: Record<string, Exposure>;
   ledgerEntryCount: number;
   ledgerTotals: LedgerTotals;
+  /** The time of the newest ledger entry. */
+  ledgerPostedAt: EpochMs;
   /** When the current margin call began, or null outside one. */
   marginCallSince: EpochMs | null;
   /** A closed account accepts no order and no deposit. */
@@ -48,6 +50,7 @@ export function createAccount(userId: string): Account {
     exposures: {},
     ledgerEntryCount: 0,
     ledgerTotals: { Deposit: 0, Withdrawal: 0, RealisedPnl: 0, Fee: 0 },
+    ledgerPostedAt: 0,
     marginCallSince: null,
     isClosed: false,
   };

@@ -42,6 +42,8 @@ export function postToLedger(
   }
   const sequence = account.ledgerEntryCount + 1;
   const totals = { ...account.ledgerTotals, [kind]: account.ledgerTotals[kind] + amountVnd };
+  // Times never decrease along the sequence, so a period is one contiguous run of entries.
+  const createdAt = Math.max(posting.createdAt, account.ledgerPostedAt);
   return {
     account: {
       ...account,
@@ -49,7 +51,8 @@ export function postToLedger(
       balanceVnd,
       ledgerEntryCount: sequence,
       ledgerTotals: totals,
+      ledgerPostedAt: createdAt,
     },
-    entry: { ...posting, userId: account.userId, sequence, balanceVnd, totals },
+    entry: { ...posting, userId: account.userId, sequence, balanceVnd, totals, createdAt },
   };
 }
