@@ -1,2 +1,4 @@
 export * from './callables';
+export * from './macroReading';
+export * from './recommendation';
 export * from './types';

@@ -1,6 +1,6 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { type ReactElement, useEffect, useMemo } from 'react';
-import InboxNotifier from '../components/inbox/InboxNotifier';
+import UnconfirmedOrdersProvider from '../components/trade/UnconfirmedOrdersProvider';
 import RootNavigator from '../navigation/RootNavigator';
 import { createLiveData, LiveDataContext } from '../store/liveData';
 import { usePlatform } from '../store/platform';
@@ -18,8 +18,9 @@ export default function SignedInApp(): ReactElement {
 
   return (
     <LiveDataContext value={liveData}>
-      <RootNavigator />
-      <InboxNotifier />
+      <UnconfirmedOrdersProvider>
+        <RootNavigator />
+      </UnconfirmedOrdersProvider>
     </LiveDataContext>
   );
 }

@@ -1,6 +1,7 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { type ComponentType, memo, type ReactElement } from 'react';
+import InboxNotifier from '../components/inbox/InboxNotifier';
 import { accountRoutes } from '../screens/account/routes';
 import { alertRoutes } from '../screens/alerts/routes';
 import { marketRoutes } from '../screens/markets/routes';
@@ -38,6 +39,7 @@ function RootNavigator(): ReactElement {
           />
         ))}
       </Stack.Navigator>
+      <InboxNotifier />
     </NavigationContainer>
   );
 }

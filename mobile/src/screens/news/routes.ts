@@ -1,3 +1,5 @@
 import type { AreaRoutes } from '../../navigation/types';
+import ArticleScreen from './ArticleScreen';
+import CalendarScreen from './CalendarScreen';
 
-export const newsRoutes = {} satisfies AreaRoutes;
+export const newsRoutes = { Article: ArticleScreen, Calendar: CalendarScreen } satisfies AreaRoutes;
