@@ -1,18 +1,17 @@
+import { writeBankLink } from '@phusa/backend/bankLinks/bankAccounts';
 import type { FunctionsContext } from '@phusa/backend/context';
-import { getBankLinks } from '@phusa/backend/store/collections';
-import { foldText, type User } from '@phusa/core';
+import { formatHolderName, type User } from '@phusa/core';
+
+export const SAMPLE_BANK_ACCOUNT = { bankCode: '970436', accountNumber: '0011000000001' };
 
 /** Gives `user` a verified bank link, as onboarding would. */
-export async function linkSampleBank({ db, clock }: FunctionsContext, user: User): Promise<void> {
-  const linkRef = getBankLinks(db).doc();
-  await linkRef.create({
-    id: linkRef.id,
-    userId: user.id,
-    bankCode: '970436',
-    accountNumberMasked: '•••• 0001',
-    holderName: foldText(user.fullName).toUpperCase(),
-    verified: true,
-    isFromOnboarding: true,
-    createdAt: clock.now(),
-  });
+export async function linkSampleBank(context: FunctionsContext, user: User): Promise<void> {
+  const batch = context.db.batch();
+  writeBankLink(
+    context,
+    batch,
+    { ...SAMPLE_BANK_ACCOUNT, holderName: formatHolderName(user.fullName) },
+    { userId: user.id, verified: true, isFromOnboarding: true },
+  );
+  await batch.commit();
 }

@@ -16,6 +16,23 @@ export type UserPreferences = {
   inboxReadAt: EpochMs;
 };
 
+export const KYC_PHOTO_KINDS = ['idFront', 'idBack', 'selfie'] as const;
+
+export type KycPhotoKind = (typeof KYC_PHOTO_KINDS)[number];
+
+/** The progress of onboarding. The photos, ID number and bank number are in server-only documents. */
+export type Application = {
+  hasProfile: boolean;
+  uploadedPhotos: KycPhotoKind[];
+  hasIdDetails: boolean;
+  submittedAt: EpochMs | null;
+  /** Written by operations and shown to the client as typed. */
+  rejectionReason: string | null;
+};
+
+/** Covers both the use of personal data and the risk disclosure. */
+export type Consent = { version: number; acceptedAt: EpochMs };
+
 /** `users/{id}`. */
 export type User = UserPreferences & {
   id: string;
@@ -26,7 +43,10 @@ export type User = UserPreferences & {
   kycState: KycState;
   /** Callables refuse a token whose `sessionVersion` claim differs. */
   sessionVersion: number;
+  application: Application;
+  consent: Consent | null;
   createdAt: EpochMs;
+  closedAt: EpochMs | null;
 };
 
 /** `bankLinks/{id}`. */
@@ -38,9 +58,19 @@ export type BankLink = {
   accountNumberMasked: string;
   holderName: string;
   verified: boolean;
+  /** Present once operations has rejected the link. */
+  rejectionReason?: string;
   /** A link added after onboarding waits before its first withdrawal. */
   isFromOnboarding: boolean;
   createdAt: EpochMs;
+};
+
+export const EMPTY_APPLICATION: Application = {
+  hasProfile: false,
+  uploadedPhotos: [],
+  hasIdDetails: false,
+  submittedAt: null,
+  rejectionReason: null,
 };
 
 export function createUser(fields: Pick<User, 'id' | 'phone' | 'locale' | 'createdAt'>): User {
@@ -50,6 +80,9 @@ export function createUser(fields: Pick<User, 'id' | 'phone' | 'locale' | 'creat
     fullName: '',
     kycState: 'None',
     sessionVersion: 0,
+    application: EMPTY_APPLICATION,
+    consent: null,
+    closedAt: null,
     biometricEnabled: false,
     confirmOnTrade: false,
     notifications: { orders: true, priceAlerts: true, expiry: true },

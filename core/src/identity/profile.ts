@@ -1,0 +1,33 @@
+import { z } from 'zod';
+
+/** Increment when the wording of the data consent or the risk disclosure changes. */
+export const CONSENT_VERSION = 1;
+
+/** Two or more words of Latin letters, Vietnamese ones included. Names such as H'Hen have an apostrophe. */
+const FULL_NAME_PATTERN = /^[A-Za-zÀ-ÖØ-öø-ɏḀ-ỹ'’-]+( [A-Za-zÀ-ÖØ-öø-ɏḀ-ỹ'’-]+)+$/;
+
+const fullNameSchema = z
+  .string()
+  .transform(text => text.normalize('NFC').replace(/\s+/g, ' ').trim())
+  .pipe(z.string().max(80, 'InvalidFullName').regex(FULL_NAME_PATTERN, 'InvalidFullName'));
+
+const emailSchema = z
+  .string()
+  .trim()
+  .toLowerCase()
+  .max(254, 'InvalidEmail')
+  .pipe(z.email('InvalidEmail'));
+
+const acceptanceSchema = z.boolean().refine(isAccepted => isAccepted, 'ConsentRequired');
+
+export const profileSchema = z.object({
+  fullName: fullNameSchema,
+  email: emailSchema,
+  acceptsDataUse: acceptanceSchema,
+  acceptsRisk: acceptanceSchema,
+  /** The version of the wording that the app displayed. */
+  consentVersion: z.literal(CONSENT_VERSION),
+});
+
+export type ProfileInput = z.input<typeof profileSchema>;
+export type Profile = z.output<typeof profileSchema>;
