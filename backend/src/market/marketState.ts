@@ -105,7 +105,9 @@ export function createMarketState(
       if (!contract || !market) {
         return;
       }
-      const session = calendar(contract, event.kind === 'Trade' ? event.time : clock.now());
+      // The first trade of a session arrives before the next publish, and must reach the triggers.
+      market.session = calendar(contract, clock.now());
+      const session = event.kind === 'Trade' ? calendar(contract, event.time) : market.session;
       applyMarketEvent(market, event, session);
       if (event.kind === 'Trade') {
         candles.recordTrade(event.symbol, event, session.tradingDay);

@@ -1,2 +1,3 @@
 export * from './board';
+export * from './marketStatus';
 export * from './types';

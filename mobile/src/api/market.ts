@@ -5,6 +5,7 @@ import {
   type QuoteDetail,
   type RiskSettings,
   SECOND_MS,
+  type WatchItem,
 } from '@phusa/core';
 import { collection, query, where } from 'firebase/firestore';
 import { defineDocumentStream, defineQueryStream, type StreamSpec } from './streams';
@@ -33,4 +34,13 @@ export function getContractStream(symbol: string): StreamSpec<Contract | null> {
 
 export function getQuoteDetailStream(symbol: string): StreamSpec<QuoteDetail | null> {
   return defineDocumentStream(`quotes/${symbol}`);
+}
+
+export function getWatchlistStream(userId: string): StreamSpec<WatchItem[]> {
+  return {
+    ...defineQueryStream(`watchlist/${userId}`, db =>
+      query(collection(db, 'watchlist'), where('userId', '==', userId)),
+    ),
+    saveIntervalMs: 0,
+  };
 }

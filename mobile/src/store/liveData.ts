@@ -1,4 +1,9 @@
-import { boardStream, listedContractsStream, riskSettingsStream } from '../api/market';
+import {
+  boardStream,
+  getWatchlistStream,
+  listedContractsStream,
+  riskSettingsStream,
+} from '../api/market';
 import { getAccountStream, getOpenOrdersStream } from '../api/portfolio';
 import { reconnectStreams, type StreamSpec } from '../api/streams';
 import { createRequiredContext } from '../utils/createRequiredContext';
@@ -54,6 +59,7 @@ export function createLiveData(platform: Platform, userId: string): LiveData {
     const sharedSpecs: Array<StreamSpec<unknown>> = [
       listedContractsStream,
       riskSettingsStream,
+      getWatchlistStream(userId),
       getAccountStream(userId),
       getOpenOrdersStream(userId),
     ];

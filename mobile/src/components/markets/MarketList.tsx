@@ -1,0 +1,118 @@
+import type { Contract } from '@phusa/core';
+import { FlashList } from '@shopify/flash-list';
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { colors, radii, spacing } from '../../theme';
+import AppText from '../common/AppText';
+import Row from '../common/Row';
+import MarketRow from './MarketRow';
+import type { MarketSection } from './marketSections';
+
+type Props = {
+  sections: MarketSection[];
+  watchedContracts: Contract[] | undefined;
+  onSelect: (contract: Contract) => void;
+  /** Null disables the stars. */
+  onToggleWatched: ((contract: Contract) => void) | null;
+};
+
+/** A section is drawn as a card, but is split into items so that its rows are recycled. */
+type ListItem = { key: string } & (
+  | { kind: 'header' | 'footer'; section: MarketSection }
+  | { kind: 'contract'; contract: Contract; section: MarketSection }
+);
+
+function MarketList({
+  sections,
+  watchedContracts,
+  onSelect,
+  onToggleWatched,
+}: Props): ReactElement {
+  function renderItem({ item }: { item: ListItem }): ReactElement {
+    switch (item.kind) {
+      case 'header':
+        return <SectionHeader section={item.section} />;
+      case 'footer':
+        return <View style={[styles.card, styles.footer]} />;
+      case 'contract':
+        return (
+          <View testID={`market-row-${item.section.id}`} style={styles.card}>
+            <MarketRow
+              contract={item.contract}
+              isWatched={watchedContracts?.includes(item.contract) ?? false}
+              onSelect={onSelect}
+              onToggleWatched={onToggleWatched}
+            />
+          </View>
+        );
+    }
+  }
+
+  return (
+    <FlashList
+      data={sections.flatMap(listItems)}
+      renderItem={renderItem}
+      keyExtractor={item => item.key}
+      getItemType={item => item.kind}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      showsVerticalScrollIndicator={false}
+    />
+  );
+}
+
+export default memo(MarketList);
+
+function SectionHeader({ section }: { section: MarketSection }): ReactElement {
+  const { t } = useTranslation('markets');
+  const isEmpty = section.contracts.length === 0;
+  return (
+    <Row isSpread isWrapping style={[styles.card, styles.header, isEmpty ? styles.empty : null]}>
+      <AppText role="heading" weight="semibold">
+        {t(`sections.${section.id}`)}
+      </AppText>
+      <AppText variant={isEmpty ? 'caption' : 'micro'} tone={isEmpty ? 'secondary' : 'faint'}>
+        {t(isEmpty ? 'watchlistHint' : 'columns')}
+      </AppText>
+    </Row>
+  );
+}
+
+function listItems(section: MarketSection): ListItem[] {
+  return [
+    { kind: 'header', key: `${section.id}:header`, section },
+    ...section.contracts.map((contract): ListItem => ({
+      kind: 'contract',
+      key: `${section.id}:${contract.symbol}`,
+      contract,
+      section,
+    })),
+    { kind: 'footer', key: `${section.id}:footer`, section },
+  ];
+}
+
+const styles = StyleSheet.create({
+  card: {
+    borderLeftWidth: 1,
+    borderRightWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.panel,
+  },
+  header: {
+    paddingHorizontal: spacing.md,
+    paddingTop: spacing.md,
+    paddingBottom: spacing.sm,
+    borderTopWidth: 1,
+    borderTopLeftRadius: radii.card,
+    borderTopRightRadius: radii.card,
+  },
+  empty: { paddingBottom: spacing.xs },
+  footer: {
+    height: radii.card,
+    marginBottom: spacing.md,
+    borderBottomWidth: 1,
+    borderBottomLeftRadius: radii.card,
+    borderBottomRightRadius: radii.card,
+  },
+});
