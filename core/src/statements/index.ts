@@ -1,1 +1,5 @@
-export {};
+export * from './callables';
+export * from './period';
+export * from './results';
+export * from './summary';
+export * from './types';

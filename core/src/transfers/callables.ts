@@ -4,7 +4,7 @@ import type { CallableSpecs } from '../api/types';
 import type { TransferSettings } from '../settings';
 import type { EpochMs } from '../units';
 import { transferAmountSchema } from './amount';
-import { bankReferenceSchema } from './bankReference';
+import { bankReferenceSchema } from './bankTransaction';
 import {
   type BankAccount,
   type BankTransaction,

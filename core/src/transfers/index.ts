@@ -1,6 +1,6 @@
 export * from './amount';
 export * from './amountInput';
-export * from './bankReference';
+export * from './bankTransaction';
 export * from './callables';
 export * from './deposit';
 export * from './memoCode';

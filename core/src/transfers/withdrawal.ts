@@ -3,7 +3,7 @@ import { Refusal } from '../api/refusal';
 import type { BankLink } from '../identity';
 import { type MarketSnapshot, valueAccount } from '../margin/valuation';
 import { type EpochMs, HOUR_MS, type Vnd } from '../units';
-import type { TransferStatus } from './types';
+import type { Transfer, TransferStatus } from './types';
 
 type Holdings = Pick<Account, 'balanceVnd' | 'exposures'>;
 
@@ -26,6 +26,11 @@ export function canMoveTransfer(from: TransferStatus, to: TransferStatus): boole
 /** Whether the amount of a withdrawal in `status` is back in the balance. */
 export function isRefundedStatus(status: TransferStatus): boolean {
   return status === 'Failed' || status === 'Cancelled';
+}
+
+/** Returns the id that the client gave the withdrawal: its document id without the user's prefix. */
+export function getWithdrawalRequestId({ id, userId }: Pick<Transfer, 'id' | 'userId'>): string {
+  return id.slice(userId.length + 1);
 }
 
 /** Returns the lower of free margin and balance less used margin: unrealised profit stays. */
