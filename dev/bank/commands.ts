@@ -6,7 +6,7 @@ import type {
   RowOutcome,
 } from '@phusa/backend/transfers/bankFeedFormat';
 import { readOrIssueMemoCode } from '@phusa/backend/transfers/getDepositInfo';
-import { foldText } from '@phusa/core';
+import { formatHolderName } from '@phusa/core';
 import type { CommandDependencies } from '../commands/commands';
 import { createBankReference, postToBankFeed } from './feedClient';
 
@@ -31,7 +31,7 @@ export function createBankCommands({ context }: CommandDependencies): BankComman
       const depositors = await Promise.all(
         users.docs.map(async user => ({
           phone: user.data().phone,
-          holderName: foldText(user.data().fullName).toUpperCase(),
+          holderName: formatHolderName(user.data().fullName),
           memoCode: await readOrIssueMemoCode(db, user.id),
         })),
       );

@@ -1,7 +1,7 @@
-import type { CollectionReference } from 'firebase-admin/firestore';
+import type { CollectionReference, DocumentData } from 'firebase-admin/firestore';
 
 /** Reads each distinct id of `ids` once, in one round trip. The map keeps their order. */
-export async function readDocuments<Document>(
+export async function readDocuments<Document extends DocumentData>(
   collection: CollectionReference<Document>,
   ids: string[],
 ): Promise<Map<string, Document>> {

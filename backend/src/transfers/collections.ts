@@ -1,4 +1,4 @@
-import type { BankAccount, BankTransaction, Transfer } from '@phusa/core';
+import type { BankTransaction, Transfer } from '@phusa/core';
 import { defineCollection } from '../store/defineCollection';
 
 export const getTransfers = defineCollection<Transfer>('transfers');
@@ -9,6 +9,3 @@ export const getMemoCodes = defineCollection<{ memoCode: string }>('memoCodes');
 
 /** Keyed by memo code, which makes each code unique. */
 export const getMemoCodeOwners = defineCollection<{ userId: string }>('memoCodeOwners');
-
-/** Keyed by transfer id: the full account that the client confirmed. Only the server reads it. */
-export const getPayoutAccounts = defineCollection<BankAccount>('payoutAccounts');

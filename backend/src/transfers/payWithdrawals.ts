@@ -1,8 +1,9 @@
-import { type BankAccount, canMoveTransfer, Refusal } from '@phusa/core';
+import { canMoveTransfer, Refusal } from '@phusa/core';
 import { updateAccount } from '../accounts/updateAccount';
+import { readBankAccount } from '../bankLinks/bankAccounts';
 import type { Handler } from '../functions/types';
 import { writeAuditEntry } from '../staff/audit';
-import { getPayoutAccounts, getTransfers } from './collections';
+import { getTransfers } from './collections';
 import { moveWithdrawal, readTransfer } from './moveWithdrawal';
 
 export const advanceWithdrawal: Handler<'advanceWithdrawal'> = async (
@@ -39,8 +40,8 @@ export const revealPayoutAccount: Handler<'revealPayoutAccount'> = async (
   { id },
 ) => {
   const { db } = context;
-  const { status, processorId } = await readTransfer(db, id);
-  if (status !== 'Processing' || processorId !== staff.id) {
+  const { status, processorId, bankLinkId } = await readTransfer(db, id);
+  if (bankLinkId === null || status !== 'Processing' || processorId !== staff.id) {
     throw new Refusal('AlreadyHandled', { status });
   }
   const batch = db.batch();
@@ -52,5 +53,5 @@ export const revealPayoutAccount: Handler<'revealPayoutAccount'> = async (
     after: null,
   });
   await batch.commit();
-  return (await getPayoutAccounts(db).doc(id).get()).data() as BankAccount;
+  return readBankAccount(db, bankLinkId);
 };

@@ -1,12 +1,13 @@
 import { z } from 'zod';
 import { clientIdSchema, documentIdSchema } from '../api/schemas';
 import type { CallableSpecs } from '../api/types';
+import type { BankAccount } from '../identity/bankAccount';
+import { otpCodeSchema } from '../identity/otp';
 import type { TransferSettings } from '../settings';
-import type { EpochMs } from '../units';
+import { statementCallables } from '../statements/callables';
 import { transferAmountSchema } from './amount';
 import { bankReferenceSchema } from './bankTransaction';
 import {
-  type BankAccount,
   type BankTransaction,
   type DepositInfo,
   type Transfer,
@@ -34,6 +35,7 @@ export type WithdrawalRequest = z.output<typeof withdrawalRequestSchema>;
 const targetSchema = z.object({ id: documentIdSchema });
 
 export const transferCallables = {
+  ...statementCallables,
   getDepositInfo: {
     access: 'client',
     request: z.object({}),
@@ -48,12 +50,12 @@ export const transferCallables = {
   requestWithdrawalOtp: {
     access: 'client',
     request: withdrawalRequestSchema,
-    response: z.custom<{ resendAt: EpochMs }>(),
+    response: z.void(),
   },
   /** Debits the balance. Repeating a confirmed `id` returns its transfer. */
   confirmWithdrawal: {
     access: 'client',
-    request: withdrawalRequestSchema.extend({ code: z.string().regex(/^\d{6}$/) }),
+    request: withdrawalRequestSchema.extend({ code: otpCodeSchema }),
     response: z.custom<Transfer>(),
   },
   cancelWithdrawal: {

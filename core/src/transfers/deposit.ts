@@ -1,7 +1,6 @@
 import { QRPay } from 'vietnam-qr-pay';
 import type { Account } from '../accounts';
-import type { User } from '../identity';
-import { foldText } from '../text';
+import { isSameName, type User } from '../identity';
 import type { Vnd } from '../units';
 import type { DepositInfo, DepositReviewReason } from './types';
 
@@ -34,5 +33,5 @@ export function findDepositReviewReason(
   if (!senderName) {
     return 'UnknownSender';
   }
-  return foldText(senderName) === foldText(user.fullName) ? null : 'SenderMismatch';
+  return isSameName(senderName, user.fullName) ? null : 'SenderMismatch';
 }

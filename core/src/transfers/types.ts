@@ -1,5 +1,4 @@
-import type { BankLink } from '../identity';
-import type { TransferSettings } from '../settings';
+import type { BankAccount, BankLink } from '../identity';
 import type { EpochMs, Vnd } from '../units';
 
 export const WITHDRAWAL_FAILURE_REASONS = ['BankRejected', 'InvalidAccount', 'Declined'] as const;
@@ -69,8 +68,5 @@ export type BankTransaction = {
   postedAt: EpochMs | null;
   createdAt: EpochMs;
 };
-
-/** A bank account with its full number. */
-export type BankAccount = TransferSettings['designatedBank'];
 
 export type DepositInfo = BankAccount & { memoCode: string };

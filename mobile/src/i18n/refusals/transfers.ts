@@ -1,5 +1,27 @@
 import type { TransferRefusalCode } from '@phusa/core';
 
-export const en = {} as Record<TransferRefusalCode, string>;
+export const en: Record<TransferRefusalCode, string> = {
+  ExceedsFreeMargin: 'Exceeds free margin. You can withdraw up to {{withdrawableVnd, vnd}}.',
+  ExceedsBalance:
+    'Profit on open positions can be withdrawn once you close them. You can withdraw up to {{withdrawableVnd, vnd}}.',
+  DepositsUnavailable: 'Deposits are not available at the moment. Please try again later.',
+  BankLinkUnverified: 'This bank account is not verified yet.',
+  BankLinkTooNew:
+    'For your safety, this new bank account can receive money from {{usableAt, timestamp}}.',
+  NotCancellable: 'We have already started to pay this withdrawal, so it cannot be cancelled.',
+  StatementTooLarge:
+    'One file holds up to {{maxLineCount}} lines and this period has more. Choose a shorter period.',
+};
 
-export const vi = {} as typeof en;
+export const vi: typeof en = {
+  ExceedsFreeMargin: 'Vượt quá ký quỹ khả dụng. Bạn có thể rút tối đa {{withdrawableVnd, vnd}}.',
+  ExceedsBalance:
+    'Lãi của vị thế đang mở chỉ rút được sau khi đóng vị thế. Bạn có thể rút tối đa {{withdrawableVnd, vnd}}.',
+  DepositsUnavailable: 'Hiện chưa thể nộp tiền. Vui lòng thử lại sau.',
+  BankLinkUnverified: 'Tài khoản ngân hàng này chưa được xác minh.',
+  BankLinkTooNew:
+    'Để bảo vệ bạn, tài khoản mới liên kết này chỉ nhận tiền từ {{usableAt, timestamp}}.',
+  NotCancellable: 'Yêu cầu rút tiền này đã được xử lý nên không thể hủy.',
+  StatementTooLarge:
+    'Mỗi tệp chứa tối đa {{maxLineCount}} dòng, kỳ này có nhiều hơn. Hãy chọn kỳ ngắn hơn.',
+};
