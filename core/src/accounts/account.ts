@@ -9,6 +9,8 @@ export type Exposure = {
   /** Unfilled lots of open orders that are not reduce-only. */
   openBuyQty: Lots;
   openSellQty: Lots;
+  /** Unfilled lots of open reduce-only Limit orders. */
+  restingExitQty: Lots;
 };
 
 export type AccountValuation = {
@@ -33,6 +35,19 @@ export type Account = AccountValuation & {
   ledgerPostedAt: EpochMs;
   /** When the current margin call began, or null outside one. */
   marginCallSince: EpochMs | null;
+  /** Whether the current margin call has already led to a liquidation. */
+  hasLiquidated: boolean;
+  /** No position is closed by force before this instant, because the exchange rejected the last attempt. */
+  forcedCloseRetryAt: EpochMs;
+  /** By symbol, the days left at the position's latest expiry notice. Zero is the forced close. */
+  expiryNotices: Record<string, number>;
+  openOrderCount: number;
+  /** Counts every write to one of the user's orders. */
+  orderWriteCount: number;
+  /** The ids of the latest of those writes, oldest first, so that a cache catches up without a query. */
+  recentOrderIds: string[];
+  /** What the gateway still has to do: review a change made elsewhere, or hear from the exchange. */
+  pendingWork: 'Review' | 'Exchange' | null;
   /** A closed account accepts no order and no deposit. */
   isClosed: boolean;
 };
@@ -52,6 +67,13 @@ export function createAccount(userId: string): Account {
     ledgerTotals: { Deposit: 0, Withdrawal: 0, RealisedPnl: 0, Fee: 0 },
     ledgerPostedAt: 0,
     marginCallSince: null,
+    hasLiquidated: false,
+    forcedCloseRetryAt: 0,
+    expiryNotices: {},
+    openOrderCount: 0,
+    orderWriteCount: 0,
+    recentOrderIds: [],
+    pendingWork: null,
     isClosed: false,
   };
 }

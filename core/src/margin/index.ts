@@ -1,1 +1,3 @@
+export * from './marginCall';
+export * from './orderMargin';
 export * from './valuation';

@@ -13,6 +13,7 @@ export type OrderRefusalCode =
   | 'WrongSide'
   | 'CloseOnly'
   | 'NotWorking'
+  | 'AmendPending'
   | 'AlreadyFilled'
   | 'TooManyOpenOrders';
 
@@ -84,3 +85,12 @@ export const orderCallables = {
     response: z.custom<Order[]>(),
   },
 } satisfies CallableSpecs;
+
+type RequestOf<Name extends keyof typeof orderCallables> = z.output<
+  (typeof orderCallables)[Name]['request']
+>;
+
+export type PlaceOrderRequest = RequestOf<'placeOrder'>;
+export type AmendOrderRequest = RequestOf<'amendOrder'>;
+export type ClosePositionRequest = RequestOf<'closePosition'>;
+export type ProtectPositionRequest = RequestOf<'protectPosition'>;

@@ -10,9 +10,10 @@ export const en: Record<OrderRefusalCode | AlertRefusalCode, string> = {
   WrongSide: 'That trigger is on the wrong side of the price, so it would fire at once.',
   CloseOnly: 'This contract is about to expire. You can only close positions in it.',
   NotWorking: 'This order can no longer be amended.',
+  AmendPending: 'The exchange has not confirmed your last change yet. Try again in a moment.',
   AlreadyFilled: 'Already filled',
-  TooManyOpenOrders: 'You have too many open orders. Cancel some first.',
-  TooManyAlerts: 'You have too many price alerts. Delete one first.',
+  TooManyOpenOrders: 'You can have at most {{limit}} open orders. Cancel some first.',
+  TooManyAlerts: 'You can have at most {{limit}} price alerts. Delete one first.',
   AlertAlreadyReached: 'The market is already at that price.',
 };
 
@@ -26,8 +27,9 @@ export const vi: typeof en = {
   WrongSide: 'Giá kích hoạt nằm sai phía nên lệnh sẽ bị kích hoạt ngay.',
   CloseOnly: 'Hợp đồng sắp đáo hạn. Bạn chỉ có thể đóng vị thế.',
   NotWorking: 'Lệnh này không còn sửa được.',
+  AmendPending: 'Sở chưa xác nhận lần sửa trước. Vui lòng thử lại sau giây lát.',
   AlreadyFilled: 'Lệnh đã khớp',
-  TooManyOpenOrders: 'Bạn có quá nhiều lệnh chờ. Hãy hủy bớt trước.',
-  TooManyAlerts: 'Bạn có quá nhiều cảnh báo giá. Hãy xóa bớt trước.',
+  TooManyOpenOrders: 'Bạn chỉ được có tối đa {{limit}} lệnh chờ. Hãy hủy bớt trước.',
+  TooManyAlerts: 'Bạn chỉ được đặt tối đa {{limit}} cảnh báo giá. Hãy xóa bớt trước.',
   AlertAlreadyReached: 'Thị trường đang ở đúng mức giá này.',
 };
