@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { createCommandClient, type RunCommand } from '../../dev/commands/client';
 import { getConsecutivePorts, getLocalUrl } from '../../dev/stack/addresses';
 import { createDevContext } from '../../dev/stack/devContext';
+import { trackProject } from '../indexes/indexUsage';
 
 let sharedContext;
 
@@ -16,7 +17,9 @@ export function getContext() {
 
 /** Returns an empty project on the same emulators, which the stack's gateway and functions do not see. */
 export function createIsolatedContext() {
-  return createDevContext(getPorts(), `demo-${randomUUID().slice(0, 8)}`);
+  const projectId = `demo-${randomUUID().slice(0, 8)}`;
+  trackProject(getPorts(), projectId);
+  return createDevContext(getPorts(), projectId);
 }
 
 export const runCommand: RunCommand = (name, ...parameters) =>

@@ -1,11 +1,10 @@
 // Runs a stack with still prices and no saved data: forked by a test run, or
 // started with `npm run test:stack` so that several runs can share it.
 import { rmSync } from 'node:fs';
-import { join } from 'node:path';
 import { parseArgs } from 'node:util';
 import { findFreePorts } from '../../dev/stack/ports';
 import { runStack } from '../../dev/stack/runStack';
-import { ROOT_DIRECTORY } from '../../scripts/bundleNodeEntry';
+import { getTestDataDirectory } from '../indexes/indexUsage';
 
 const { values } = parseArgs({
   options: {
@@ -14,7 +13,7 @@ const { values } = parseArgs({
   },
 });
 const ports = await findFreePorts();
-const dataDirectory = join(ROOT_DIRECTORY, '.data', `test-${ports.app}`);
+const dataDirectory = getTestDataDirectory(ports);
 
 await runStack({
   ports,

@@ -1,6 +1,8 @@
 import { fork } from 'node:child_process';
 import { once } from 'node:events';
 import { fileURLToPath } from 'node:url';
+import { getConsecutivePorts } from '../../dev/stack/addresses';
+import { saveIndexUsage } from '../indexes/indexUsage';
 
 /**
  * Starts a stack and sets PHUSA_TEST_PORT, unless that already names a running one.
@@ -24,6 +26,7 @@ export async function startTestStack({ functions = 'serial', web = 'none' } = {}
   process.env.PHUSA_TEST_PORT = String(firstPort);
 
   return async () => {
+    await saveIndexUsage(getConsecutivePorts(firstPort));
     delete process.env.PHUSA_TEST_PORT;
     child.kill('SIGTERM');
     await exit;

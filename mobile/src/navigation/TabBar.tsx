@@ -7,7 +7,7 @@ import Wallet from 'lucide-react-native/icons/wallet';
 import Wheat from 'lucide-react-native/icons/wheat';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View, type ViewStyle } from 'react-native';
 import AppText from '../components/common/AppText';
 import Icon from '../components/common/Icon';
 import Touchable from '../components/common/Touchable';
@@ -25,7 +25,12 @@ const TAB_ICONS: Record<keyof TabRoutes, LucideIcon> = {
 /** Five labels share 320 points on the smallest phone. */
 const MAX_LABEL_SCALE = 1.1;
 
-export default function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
+export default function TabBar({
+  state,
+  descriptors,
+  navigation,
+  insets,
+}: BottomTabBarProps): ReactElement {
   const { t } = useTranslation('common');
   const { width, height } = useWindowDimensions();
   const insetPadding = {
@@ -33,8 +38,13 @@ export default function TabBar({ state, navigation, insets }: BottomTabBarProps)
     paddingLeft: insets.left,
     paddingRight: insets.right,
   };
+  const { tabBarStyle } = descriptors[state.routes[state.index].key].options;
   return (
-    <View role="tablist" testID="tab-bar" style={[styles.bar, insetPadding]}>
+    <View
+      role="tablist"
+      testID="tab-bar"
+      style={[styles.bar, insetPadding, tabBarStyle as ViewStyle]}
+    >
       {state.routes.map((route, index) => {
         const name = route.name as keyof TabRoutes;
         const isSelected = index === state.index;
