@@ -15,6 +15,8 @@ let reporter;
 // Without its native module the real SDK sends its envelopes through `fetch`.
 beforeAll(() => {
   global.fetch = jest.fn(async () => new Response());
+  // Sentry passes uncaught errors on to this handler, which by default rethrows.
+  global.ErrorUtils.setGlobalHandler(() => {});
   reporter = createSentryReporter('http://key@127.0.0.1/1');
 });
 beforeEach(() => global.fetch.mockClear());
