@@ -26,7 +26,7 @@ export async function setUpVenue() {
       sequencePath: join(stateDirectory, 'sequences.json'),
       clock: systemClock,
       logger: pino({}, { write: line => logLines.push(line) }),
-      onUnreadableReport: async report => void unreadableReports.push(report),
+      onUnreadableReport: async report => unreadableReports.push(report),
       ...overrides,
     });
     clients.push(client);

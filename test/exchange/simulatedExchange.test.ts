@@ -1,16 +1,16 @@
 import { describe, expect, test, vi } from 'vitest';
-import { testExchangeClientContract } from '../../test/exchange/exchangeClientContract';
+import { testExchangeClientContract } from './exchangeClientContract';
 import {
   buildMarketUpdate,
   buildOrder,
   connectRecordingListener,
   CONTRACT,
-} from '../../test/exchange/recordingListener';
-import { listSampleContracts } from '../catalogue/sampleContracts';
-import { convertMarketStep } from '../market/marketUpdates';
-import { openMarket } from '../market/openMarket';
-import { startPriceWalk } from '../market/priceWalk';
-import { createSimulatedExchange } from '../market/simulatedExchange';
+} from './recordingListener';
+import { listSampleContracts } from '../../dev/catalogue/sampleContracts';
+import { convertMarketStep } from '../../dev/market/marketUpdates';
+import { openMarket } from '../../dev/market/openMarket';
+import { startPriceWalk } from '../../dev/market/priceWalk';
+import { createSimulatedExchange } from '../../dev/market/simulatedExchange';
 
 const { symbol } = CONTRACT;
 
