@@ -14,7 +14,10 @@ export default defineConfig({
       {
         test: {
           name: 'unit',
-          include: ['{core,backend,backoffice,dev}/test/**/*.test.ts'],
+          include: [
+            '{core,backend,backoffice,dev}/test/**/*.test.ts',
+            'test/exchange/**/*.test.ts',
+          ],
           setupFiles: ['test/support/seedProperties.ts'],
           testTimeout: 60_000,
         },
@@ -36,7 +39,12 @@ export default defineConfig({
         },
       },
       {
-        test: { name: 'fix', include: ['test/fix/**/*.test.ts'], ...emulatorTimeouts },
+        test: {
+          name: 'fix',
+          include: ['test/fix/**/*.test.ts'],
+          globalSetup: ['test/fix/globalSetup.ts'],
+          ...emulatorTimeouts,
+        },
       },
     ],
   },

@@ -29,7 +29,7 @@ export type Formatters = {
   formatDateTime: (time: EpochMs) => string;
   formatWithPattern: (time: EpochMs | IsoDate, pattern: string) => string;
   /** Such as "Cà phê Arabica". */
-  formatProductName: (contract: Contract) => string;
+  formatProductName: (contract: Pick<Contract, 'name' | 'nameVi'>) => string;
   /** Such as "Cà phê Arabica 03/2027". */
   formatContractName: (contract: Contract) => string;
 };
@@ -44,7 +44,7 @@ export function useFormatters(): Formatters {
 }
 
 function createFormatters(locale: Locale): Formatters {
-  const formatProductName = (contract: Contract): string =>
+  const formatProductName: Formatters['formatProductName'] = contract =>
     locale === 'vi' ? contract.nameVi : contract.name;
   return {
     locale,
