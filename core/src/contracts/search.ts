@@ -2,12 +2,10 @@ import { foldText } from '../text';
 import { formatDeliveryMonth } from './symbols';
 import type { Contract } from './types';
 
-type SearchTerms = {
-  codes: string[];
-  foldedNames: string[];
-  foldedWords: string[];
-  accentedWords: string[];
-};
+/** Lower-case text that a query can match. */
+type SearchTerms = { codes: string[]; names: string[]; words: string[] };
+
+type SearchEntry = { accented: SearchTerms; folded: SearchTerms };
 
 /** Pairs of a word in a Vietnamese contract name and another that people use for it. */
 const SYNONYMS = [
@@ -19,7 +17,7 @@ const SYNONYMS = [
   ['dầu brent', 'dầu thô brent'],
 ];
 
-const cachedTerms = new WeakMap<Contract, SearchTerms>();
+const cachedEntries = new WeakMap<Contract, SearchEntry>();
 
 /**
  * Returns the `contracts` that match `query` in either language, best first and otherwise in
@@ -27,60 +25,49 @@ const cachedTerms = new WeakMap<Contract, SearchTerms>();
  * "dầu" (oil) and "đậu" (bean) differ in nothing else.
  */
 export function searchContracts(contracts: Contract[], query: string): Contract[] {
-  const accentedWords = splitWords(query);
-  const foldedQuery = foldText(accentedWords.join(' '));
-  const hasAccents = accentedWords.join(' ') !== foldedQuery;
+  const accentedQuery = splitWords(query).join(' ');
+  const foldedQuery = foldText(accentedQuery);
+  const hasAccents = accentedQuery !== foldedQuery;
   return contracts
     .map((contract, index) => {
-      const terms = getSearchTerms(contract);
-      const hasOtherAccents = hasAccents && !containsAllWords(terms.accentedWords, accentedWords);
-      return { contract, index, hasOtherAccents, rank: rankMatch(terms, foldedQuery) };
+      const { accented, folded } = getSearchEntry(contract);
+      const accentedMatches = hasAccents ? testMatches(accented, accentedQuery) : [];
+      const rank = [...accentedMatches, ...testMatches(folded, foldedQuery)].indexOf(true);
+      return { contract, index, rank };
     })
     .filter(match => match.rank !== -1)
-    .sort(
-      (first, second) =>
-        Number(first.hasOtherAccents) - Number(second.hasOtherAccents) ||
-        first.rank - second.rank ||
-        first.index - second.index,
-    )
+    .sort((first, second) => first.rank - second.rank || first.index - second.index)
     .map(match => match.contract);
 }
 
-/** Returns the index of the first test that `foldedQuery` passes, or -1. */
-function rankMatch({ codes, foldedNames, foldedWords }: SearchTerms, foldedQuery: string): number {
-  return [
-    codes.includes(foldedQuery),
-    foldedNames.some(name => `${name} `.startsWith(`${foldedQuery} `)),
-    foldedNames.some(name => ` ${name} `.includes(` ${foldedQuery} `)),
-    foldedNames.some(name => removeSpaces(name).startsWith(removeSpaces(foldedQuery))),
-    containsAllWords(foldedWords, foldedQuery.split(' ')),
-  ].indexOf(true);
+/** Tests each kind of match, from the best to the weakest. */
+function testMatches({ codes, names, words }: SearchTerms, query: string): boolean[] {
+  const isCode = codes.includes(query);
+  const isFirstWords = names.some(name => `${name} `.startsWith(`${query} `));
+  const isWholeWords = names.some(name => ` ${name} `.includes(` ${query} `));
+  const isPrefix = names.some(name => removeSpaces(name).startsWith(removeSpaces(query)));
+  const isWordPrefixes = query.split(' ').every(part => words.some(word => word.startsWith(part)));
+  return [isCode, isFirstWords, isWholeWords, isPrefix, isWordPrefixes];
 }
 
-function getSearchTerms(contract: Contract): SearchTerms {
-  const terms = cachedTerms.get(contract) ?? createSearchTerms(contract);
-  cachedTerms.set(contract, terms);
-  return terms;
+function getSearchEntry(contract: Contract): SearchEntry {
+  const entry = cachedEntries.get(contract) ?? createSearchEntry(contract);
+  cachedEntries.set(contract, entry);
+  return entry;
 }
 
-function createSearchTerms(contract: Contract): SearchTerms {
+function createSearchEntry(contract: Contract): SearchEntry {
   const { symbol, productCode, commodity, exchange, deliveryMonth } = contract;
   const nameVi = splitWords(contract.nameVi).join(' ');
   const aliases = SYNONYMS.map(([word, synonym]) => nameVi.replace(word, synonym));
+  const codes = [symbol.toLowerCase(), productCode.toLowerCase()];
   const names = [...new Set([nameVi, splitWords(contract.name).join(' '), ...aliases])];
   const keywords = [...names, symbol, commodity, exchange, formatDeliveryMonth(deliveryMonth)];
-  const accentedWords = keywords.flatMap(splitWords);
+  const words = keywords.flatMap(splitWords);
   return {
-    codes: [symbol, productCode].map(foldText),
-    foldedNames: names.map(foldText),
-    foldedWords: accentedWords.map(foldText),
-    accentedWords,
+    accented: { codes, names, words },
+    folded: { codes, names: names.map(foldText), words: words.map(foldText) },
   };
-}
-
-/** A query word may be unfinished, so it matches the start of a word. */
-function containsAllWords(words: string[], queryWords: string[]): boolean {
-  return queryWords.every(queryWord => words.some(word => word.startsWith(queryWord)));
 }
 
 function splitWords(text: string): string[] {

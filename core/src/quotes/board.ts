@@ -30,6 +30,10 @@ export function decodeBoardRow(row: string): Quote {
   };
 }
 
+export function getBoardRowSymbol(row: string): string {
+  return row.slice(0, row.indexOf(','));
+}
+
 export function encodeBoardRows(quotes: Iterable<Quote>): string {
   return Array.from(quotes, encodeBoardRow).join('\n');
 }

@@ -22,3 +22,8 @@ export function getMarketStatus(
   }
   return quote.isFeedFresh ? 'Open' : 'Delayed';
 }
+
+/** The feed is down when sessions are open and no quote is fresh. It may rest while all are closed. */
+export function isExchangeFeedDown(quotes: Quote[]): boolean {
+  return quotes.some(quote => quote.isSessionOpen) && !quotes.some(quote => quote.isFeedFresh);
+}

@@ -1,1 +1,2 @@
-export {};
+export * from './marginEstimate';
+export * from './riskSizing';

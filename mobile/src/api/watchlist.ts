@@ -21,6 +21,8 @@ export type Watchlist = {
   watchedContracts: Contract[] | undefined;
   /** False without a connection, because a queued write would be lost when the app closes. */
   isEditable: boolean;
+  /** False for a month whose star would roll to a later one at once. */
+  canWatch: (contract: Contract) => boolean;
   toggleWatched: (contract: Contract) => void;
   saveError: unknown;
 };
@@ -56,6 +58,7 @@ export function useWatchlist(): Watchlist {
       [contracts, items, now],
     ),
     isEditable: isOnline && items !== undefined && !isFromDevice,
+    canWatch: contract => resolveWatchedContract(contracts, contract.symbol, now) === contract,
     toggleWatched: mutate,
     saveError: error,
   };

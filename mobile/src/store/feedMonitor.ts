@@ -27,13 +27,15 @@ const MAX_RECONNECT_DELAY_MS = 30 * SECOND_MS;
 export function createFeedMonitor({ online, foreground, reconnect }: Options): FeedMonitor {
   const state = createObservable<FeedState>('connecting');
   let lastCounter: number | null = null;
+  // The first new board after an interruption can be of any age, so it only sets the baseline.
+  let hasBaseline = false;
   let timer: ReturnType<typeof setTimeout> | undefined;
 
   function expectHeartbeat(timeoutMs: number): void {
     clearTimeout(timer);
     timer = setTimeout(() => {
       state.setValue('delayed');
-      lastCounter = null;
+      hasBaseline = false;
       reconnect();
       expectHeartbeat(Math.min(timeoutMs * 2, MAX_RECONNECT_DELAY_MS));
     }, timeoutMs);
@@ -41,7 +43,7 @@ export function createFeedMonitor({ online, foreground, reconnect }: Options): F
 
   function restartMonitoring(): void {
     clearTimeout(timer);
-    lastCounter = null;
+    hasBaseline = false;
     if (!online.getValue()) {
       state.setValue('delayed');
     } else if (state.getValue() === 'live') {
@@ -53,11 +55,15 @@ export function createFeedMonitor({ online, foreground, reconnect }: Options): F
   }
 
   function recordBoard(counter: number, isExchangeFeedFresh: boolean): void {
-    if (online.getValue() && lastCounter !== null && counter !== lastCounter) {
+    if (counter === lastCounter) {
+      return;
+    }
+    if (hasBaseline && online.getValue()) {
       state.setValue(isExchangeFeedFresh ? 'live' : 'delayed');
       expectHeartbeat(HEARTBEAT_TIMEOUT_MS);
     }
     lastCounter = counter;
+    hasBaseline = true;
   }
 
   function start(): () => void {

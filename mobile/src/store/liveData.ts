@@ -1,3 +1,4 @@
+import { isExchangeFeedDown } from '@phusa/core';
 import {
   boardStream,
   getWatchlistStream,
@@ -47,11 +48,7 @@ export function createLiveData(platform: Platform, userId: string): LiveData {
       quoteStore.applyBoard(board);
     }
     if (board && !isFromDevice) {
-      const quotes = [...quoteStore.quotes.values()];
-      feedMonitor.recordBoard(
-        board.counter,
-        quotes.length === 0 || quotes.some(quote => quote.isFeedFresh),
-      );
+      feedMonitor.recordBoard(board.counter, !isExchangeFeedDown([...quoteStore.quotes.values()]));
     }
   }
 

@@ -1,6 +1,7 @@
 import {
   type Board,
   decodeBoardRow,
+  getBoardRowSymbol,
   type Quote,
   type QuotesBySymbol,
   splitBoardRows,
@@ -18,7 +19,7 @@ export type QuoteStore = {
 export function createQuoteStore(): QuoteStore {
   const quotes = new Map<string, Quote>();
   const observables = new Map<string, MutableObservable<Quote | undefined>>();
-  let previousRows = new Set<string>();
+  let previousRows = new Map<string, string>();
 
   function observeQuote(symbol: string): Observable<Quote | undefined> {
     const observable = observables.get(symbol) ?? createObservable(quotes.get(symbol));
@@ -27,12 +28,21 @@ export function createQuoteStore(): QuoteStore {
   }
 
   function applyBoard(board: Board): void {
-    const rows = splitBoardRows(board);
-    const changedQuotes = rows.filter(row => !previousRows.has(row)).map(decodeBoardRow);
-    previousRows = new Set(rows);
+    const rows = new Map(splitBoardRows(board).map(row => [getBoardRowSymbol(row), row]));
+    const changedSymbols = [...new Set([...rows.keys(), ...previousRows.keys()])].filter(
+      symbol => rows.get(symbol) !== previousRows.get(symbol),
+    );
+    previousRows = rows;
     // Store all before notifying any, so that a reader of several symbols sees one board.
-    changedQuotes.forEach(quote => quotes.set(quote.symbol, quote));
-    changedQuotes.forEach(quote => observables.get(quote.symbol)?.setValue(quote));
+    for (const symbol of changedSymbols) {
+      const row = rows.get(symbol);
+      if (row === undefined) {
+        quotes.delete(symbol);
+      } else {
+        quotes.set(symbol, decodeBoardRow(row));
+      }
+    }
+    changedSymbols.forEach(symbol => observables.get(symbol)?.setValue(quotes.get(symbol)));
   }
 
   return { quotes, observeQuote, applyBoard };

@@ -20,6 +20,9 @@ export type Stream<Value> = Observable<StreamState<Value>> & { close: () => void
 /** A listener outlives its last reader by this long, so that navigation does not reopen it. */
 const IDLE_TIMEOUT_MS = 2 * SECOND_MS;
 
+/** Firestore ends a listener at its first error, so a failed one is reopened after this long. */
+const RETRY_DELAY_MS = 10 * SECOND_MS;
+
 /** Returns a stream whose listener is open while it has readers and the app is in the foreground. */
 export function createStream<Value>(
   spec: StreamSpec<Value>,
@@ -30,23 +33,39 @@ export function createStream<Value>(
     data: undefined,
     isError: false,
     isFromDevice: false,
-    refetch: restartListener,
+    refetch,
   };
   const state = createObservable(emptyState);
   let readerCount = 0;
   let savedAt = 0;
   let idleTimer: ReturnType<typeof setTimeout> | undefined;
+  let retryTimer: ReturnType<typeof setTimeout> | undefined;
   let stopListening: (() => void) | undefined;
   let stopWatchingForeground: (() => void) | undefined;
 
-  function restartListener(): void {
+  function stopListener(): void {
+    clearTimeout(retryTimer);
     stopListening?.();
+    stopListening = undefined;
+  }
+
+  function restartListener(): void {
+    stopListener();
+    if (foregroundState.getValue()) {
+      stopListening = spec.listen(firebase, handleValue, handleError);
+    }
+  }
+
+  function refetch(): void {
     if (state.getValue().isError) {
       state.setValue(emptyState);
+      restartListener();
     }
-    stopListening = foregroundState.getValue()
-      ? spec.listen(firebase, handleValue, () => state.setValue({ ...emptyState, isError: true }))
-      : undefined;
+  }
+
+  function handleError(): void {
+    state.setValue({ ...emptyState, isError: true });
+    retryTimer = setTimeout(restartListener, RETRY_DELAY_MS);
   }
 
   function handleValue(data: Value): void {
@@ -77,9 +96,8 @@ export function createStream<Value>(
 
   function close(): void {
     clearTimeout(idleTimer);
-    stopListening?.();
+    stopListener();
     stopWatchingForeground?.();
-    stopListening = undefined;
     stopWatchingForeground = undefined;
     // An old order book must not be shown as live when the stream reopens.
     state.setValue(emptyState);

@@ -1,3 +1,8 @@
 import type { AreaRoutes } from '../../navigation/types';
+import ContractDetailScreen from './ContractDetailScreen';
+import MarginCalculatorScreen from './MarginCalculatorScreen';
 
-export const marketRoutes = {} satisfies AreaRoutes;
+export const marketRoutes = {
+  ContractDetail: ContractDetailScreen,
+  MarginCalculator: MarginCalculatorScreen,
+} satisfies AreaRoutes;

@@ -1,0 +1,25 @@
+import { expect, type Page } from '@playwright/test';
+
+export function getSearchField(page: Page) {
+  return page.getByRole('textbox', { name: /Search by name or symbol|Tìm theo tên hoặc mã/ });
+}
+
+/** Returns the rows of a section of Markets: `Watchlist`, `Results` or a category. */
+export function getMarketRows(page: Page, sectionId: string) {
+  return page.getByTestId(`market-row-${sectionId}`).filter({ visible: true });
+}
+
+/** Searches for `symbol` and taps its row, on Markets or in the contract picker. */
+export async function selectContract(page: Page, symbol: string) {
+  await getSearchField(page).fill(symbol);
+  await getMarketRows(page, 'Results')
+    .getByRole('button', { name: `${symbol} ·` })
+    .tap();
+}
+
+/** Goes from any tab to the Contract Detail of `symbol`, in either language. */
+export async function openContract(page: Page, symbol: string) {
+  await page.getByRole('tab', { name: /^(Markets|Thị trường)$/ }).tap();
+  await selectContract(page, symbol);
+  await expect(page.getByRole('button', { name: /^(Buy|Mua)$/ })).toBeVisible();
+}
