@@ -1,0 +1,63 @@
+import type { EpochMs, IsoDate, Locale, Timeframe } from '@phusa/core';
+import { isSameDay } from 'date-fns/isSameDay';
+import { formatDate, formatDateTime, formatTime, formatWithPattern } from '../i18n/dates';
+import { getCandle } from './bars';
+import type { Tile } from './tile';
+
+export type TimeLabel = {
+  index: number;
+  time: EpochMs;
+  /** Whether the label is the first of its day or, on the daily timeframe, of its year. */
+  isMajor: boolean;
+};
+
+/** Labels are this many bars apart, times a power of two. */
+const BASE_STEPS: Record<Timeframe, number> = { '1m': 5, '5m': 3, '15m': 4, '1h': 3, '1D': 5 };
+const MIN_LABEL_GAP = 58;
+const DAY_PATTERNS: Record<Locale, string> = { vi: 'dd/MM', en: 'd MMM' };
+
+/** Labels evenly spaced bars. The choice depends only on the zoom, so a pan never moves a label to another bar. */
+export function listTimeLabels(
+  { bars, range, viewport, inputs }: Tile,
+  timeframe: Timeframe,
+): TimeLabel[] {
+  let step = BASE_STEPS[timeframe];
+  while (step * viewport.barWidth < MIN_LABEL_GAP * inputs.layout.fontScale) {
+    step *= 2;
+  }
+  const labels = [];
+  const firstLabelIndex = Math.ceil(range.firstIndex / step) * step;
+  for (let index = firstLabelIndex; index <= range.lastIndex; index += step) {
+    const time = getCandle(bars, index).t;
+    const previousTime = getCandle(bars, Math.max(bars.firstIndex, index - step)).t;
+    const isMajor =
+      timeframe === '1D'
+        ? new Date(time).getUTCFullYear() !== new Date(previousTime).getUTCFullYear()
+        : !isSameDay(time, previousTime);
+    labels.push({ index, time, isMajor });
+  }
+  const { firstIndex } = range;
+  return labels.length > 0
+    ? labels
+    : [{ index: firstIndex, time: getCandle(bars, firstIndex).t, isMajor: false }];
+}
+
+export function formatTimeLabel(
+  { time, isMajor }: Omit<TimeLabel, 'index'>,
+  timeframe: Timeframe,
+  locale: Locale,
+): string {
+  if (timeframe === '1D') {
+    return formatWithPattern(getTradingDay(time), isMajor ? 'yyyy' : DAY_PATTERNS[locale], locale);
+  }
+  return isMajor ? formatWithPattern(time, DAY_PATTERNS[locale], locale) : formatTime(time);
+}
+
+/** A daily candle shows its trading day, whatever the device's time zone. */
+export function formatCandleTime(time: EpochMs, timeframe: Timeframe, locale: Locale): string {
+  return timeframe === '1D' ? formatDate(getTradingDay(time), locale) : formatDateTime(time, locale);
+}
+
+function getTradingDay(dailyCandleStart: EpochMs): IsoDate {
+  return new Date(dailyCandleStart).toISOString().slice(0, 10);
+}

@@ -1,0 +1,41 @@
+import type { Ticks } from '@phusa/core';
+import { type PanGesture, usePanGesture } from 'react-native-gesture-handler';
+import { clamp, type SharedValue, useSharedValue } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+import { projectValue, unprojectPoint } from '../../chart/projection';
+import { readProjection } from './animatedProjection';
+import { usePaneScale } from './chartContexts';
+
+/** `draggedPrice` keeps its value after a drop, until the caller sets it to null. */
+type LineDrag = { gesture: PanGesture; draggedPrice: SharedValue<Ticks | null> };
+
+const MIN_DRAG_DISTANCE = 4;
+
+/** Drags the line at `price` within its pane, in whole ticks. `onDrop` is not called for an unchanged price. */
+export function useLineDrag(
+  price: Ticks,
+  isEnabled: boolean,
+  onDrop: (price: Ticks) => void,
+): LineDrag {
+  const { y, height } = usePaneScale();
+  const draggedPrice = useSharedValue<Ticks | null>(null);
+  const startY = useSharedValue(0);
+  const gesture = usePanGesture({
+    enabled: isEnabled,
+    minDistance: MIN_DRAG_DISTANCE,
+    onActivate: () => startY.set(clamp(projectValue(readProjection(y), price), 0, height)),
+    onUpdate: event => {
+      const lineY = clamp(startY.get() + event.translationY, 0, height);
+      draggedPrice.set(Math.round(unprojectPoint(readProjection(y), lineY)));
+    },
+    onDeactivate: event => {
+      const droppedPrice = draggedPrice.get();
+      if (event.canceled || droppedPrice === null || droppedPrice === price) {
+        draggedPrice.set(null);
+      } else {
+        scheduleOnRN(onDrop, droppedPrice);
+      }
+    },
+  });
+  return { gesture, draggedPrice };
+}
