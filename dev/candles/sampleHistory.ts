@@ -1,0 +1,82 @@
+import { createHash } from 'node:crypto';
+import {
+  advanceCandle,
+  type Candle,
+  DAY_MS,
+  getCandleStart,
+  type LiveCandles,
+  MINUTE_MS,
+  type Ticks,
+  type Timeframe,
+  TIMEFRAME_MS,
+  TIMEFRAMES,
+} from '@phusa/core';
+import type { HistoryStep } from './historySteps';
+
+export type SampleHistory = Array<{ timeframe: Timeframe; candles: Candle[] }>;
+
+type HistoryOptions = {
+  /** The same seed and steps give the same history. */
+  seed: string;
+  steps: HistoryStep[];
+  /** The newest existing candles, which the history continues. */
+  liveCandles: LiveCandles;
+  endPrice: Ticks;
+};
+
+const DAILY_VOLATILITY = 0.018;
+const MEAN_LOTS_PER_MINUTE = 100;
+
+/** Generates a random walk that ends at `endPrice`. Every timeframe aggregates the same steps. */
+export function generateSampleHistory(options: HistoryOptions): SampleHistory {
+  const stepCandles = generateStepCandles(options);
+  return TIMEFRAMES.map(timeframe => {
+    const candlesByStart = new Map<number, Candle>();
+    let candle = options.liveCandles[timeframe];
+    options.steps.forEach((step, index) => {
+      if (TIMEFRAME_MS[step.timeframe] <= TIMEFRAME_MS[timeframe]) {
+        const t = getCandleStart(timeframe, step.time, step.tradingDay);
+        candle = advanceCandle(candle, { ...stepCandles[index], t });
+        candlesByStart.set(candle.t, candle);
+      }
+    });
+    return { timeframe, candles: [...candlesByStart.values()] };
+  });
+}
+
+function generateStepCandles({ seed, steps, liveCandles, endPrice }: HistoryOptions): Candle[] {
+  const getRandom = createRandomGenerator(seed);
+  const drawReturn = ({ timeframe }: HistoryStep): number => {
+    const standardNormal = 2 * (getRandom() + getRandom() + getRandom()) - 3;
+    return standardNormal * DAILY_VOLATILITY * Math.sqrt(TIMEFRAME_MS[timeframe] / DAY_MS);
+  };
+  let totalReturn = 0;
+  const cumulativeReturns = steps.map(step => (totalReturn += drawReturn(step)));
+  const startPrice = liveCandles['1m']?.c ?? endPrice;
+
+  /** The walk without its drift, around the straight line from `startPrice` to `endPrice`. */
+  function getPriceAfter(stepCount: number): Ticks {
+    const progress = stepCount / steps.length;
+    const deviation = (cumulativeReturns[stepCount - 1] ?? 0) - totalReturn * progress;
+    return Math.round((startPrice + (endPrice - startPrice) * progress) * Math.exp(deviation));
+  }
+
+  return steps.map((step, index) => {
+    const o = getPriceAfter(index);
+    const c = getPriceAfter(index + 1);
+    const drawWick = (): Ticks => Math.round(Math.abs((c * drawReturn(step)) / 2));
+    const meanLots = (MEAN_LOTS_PER_MINUTE * TIMEFRAME_MS[step.timeframe]) / MINUTE_MS;
+    const v = Math.ceil(meanLots * (0.3 + 2.1 * getRandom() ** 2));
+    return { t: step.time, o, h: Math.max(o, c) + drawWick(), l: Math.min(o, c) - drawWick(), c, v };
+  });
+}
+
+/** The Park–Miller generator. It returns numbers between 0 and 1. */
+function createRandomGenerator(seed: string): () => number {
+  const modulus = 2 ** 31 - 1;
+  let state = (createHash('sha256').update(seed).digest().readUInt32BE() % (modulus - 1)) + 1;
+  return () => {
+    state = (state * 48_271) % modulus;
+    return state / modulus;
+  };
+}
