@@ -8,12 +8,15 @@ type Props<Value> = {
   tabs: ReadonlyArray<{ value: Value; label: string }>;
   value: Value;
   onChange: (value: Value) => void;
+  /** Shares the width among the tabs. */
+  isSpread?: boolean;
 };
 
 export default function UnderlineTabs<Value extends string>({
   tabs,
   value,
   onChange,
+  isSpread,
 }: Props<Value>): ReactElement {
   return (
     <ScrollView
@@ -21,8 +24,9 @@ export default function UnderlineTabs<Value extends string>({
       keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}
       style={styles.scroller}
+      contentContainerStyle={isSpread ? styles.spread : null}
     >
-      <View role="tablist" style={styles.strip}>
+      <View role="tablist" style={[styles.strip, isSpread ? styles.spread : null]}>
         {tabs.map(tab => {
           const isSelected = tab.value === value;
           return (
@@ -31,7 +35,7 @@ export default function UnderlineTabs<Value extends string>({
               role="tab"
               aria-selected={isSelected}
               onPress={() => onChange(tab.value)}
-              style={styles.tab}
+              style={[styles.tab, isSpread ? styles.spread : null]}
             >
               <AppText variant="label" weight="semibold" tone={isSelected ? 'gold' : 'secondary'}>
                 {tab.label}
@@ -48,6 +52,7 @@ export default function UnderlineTabs<Value extends string>({
 const styles = StyleSheet.create({
   scroller: { flexGrow: 0, flexShrink: 0 },
   strip: { flexDirection: 'row', gap: spacing.lg },
+  spread: { flexGrow: 1, gap: 0 },
   tab: { alignItems: 'center' },
   underline: {
     position: 'absolute',
