@@ -65,6 +65,7 @@ export function writeBankLink(
     bankCode,
     accountNumberMasked: maskAccountNumber(accountNumber),
     holderName,
+    rejectionReason: null,
     createdAt: clock.now(),
   });
 }

@@ -10,8 +10,18 @@ import { otpCodeSchema } from './otp';
 import { profileSchema } from './profile';
 import { KYC_PHOTO_KINDS, type KycPhotoKind, type User } from './types';
 
-export type IdentityRefusalCode =
+/** The messages of the identity schemas, which forms show beside the field. */
+type FieldProblem =
   | 'InvalidPhone'
+  | 'InvalidFullName'
+  | 'InvalidEmail'
+  | 'ConsentRequired'
+  | 'BankRequired'
+  | 'InvalidAccountNumber'
+  | 'HolderNameMismatch';
+
+export type IdentityRefusalCode =
+  | FieldProblem
   | 'WrongCode'
   | 'CodeExpired'
   | 'OtpLocked'
@@ -20,7 +30,6 @@ export type IdentityRefusalCode =
   | 'ApplicationIncomplete'
   | 'ApplicationSubmitted'
   | 'IdNumberInUse'
-  | 'HolderNameMismatch'
   | 'BankAlreadyLinked'
   | 'TooManyBankLinks'
   | 'HasPendingWithdrawal'

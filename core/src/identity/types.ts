@@ -58,8 +58,8 @@ export type BankLink = {
   accountNumberMasked: string;
   holderName: string;
   verified: boolean;
-  /** Present once operations has rejected the link. */
-  rejectionReason?: string;
+  /** Null unless operations has rejected the link. */
+  rejectionReason: string | null;
   /** A link added after onboarding waits before its first withdrawal. */
   isFromOnboarding: boolean;
   createdAt: EpochMs;

@@ -1,3 +1,141 @@
-export const en = {};
+export const en = {
+  confirmOrder: 'Confirm your order',
+  welcome: {
+    title: 'Trade the world’s commodities',
+    subtitle: 'Go long or short on global futures, and open and close on the same day.',
+    otherLanguage: 'Tiếng Việt',
+    signIn: 'Sign in',
+    noAccount: 'New to Phusa?',
+    register: 'Register',
+    groups: {
+      agriculture: 'Agriculture',
+      industrial: 'Raw materials',
+      metals: 'Metals',
+      energy: 'Energy',
+    },
+  },
+  phone: { label: 'Phone number', hint: 'We will text you a 6-digit code.' },
+  otp: {
+    title: 'Enter your code',
+    label: 'Verification code',
+    sentTo: 'We sent a 6-digit code to',
+    warning: 'It is valid for 5 minutes. Phusa staff will never ask for it.',
+    verify: 'Verify',
+    resend: 'Send a new code',
+    resendIn: 'Send a new code in {{countdown}}',
+  },
+  pin: {
+    setupTitle: 'Create your PIN',
+    choose: 'Choose a 6-digit PIN',
+    repeat: 'Enter the same PIN again',
+    purpose: 'It unlocks Phusa on this phone and confirms sensitive actions.',
+    guessable: 'This PIN is too easy to guess. Avoid repeated or consecutive digits.',
+    mismatch: 'The two PINs did not match. Start again.',
+    enter: 'Enter your PIN',
+    wrong: 'Wrong PIN. Attempts left: {{attemptsLeft}}.',
+    storageFailed: 'This phone’s secure storage did not respond. Enter the PIN again.',
+    progress: '{{entered}} of {{total}} digits entered',
+    delete: 'Delete the last digit',
+    cancel: 'Cancel confirmation',
+  },
+  lock: {
+    unlock: 'Unlock Phusa',
+    forgotPin: 'Forgot your PIN?',
+    resetHint: 'Sign in again with an SMS code, then choose a new PIN.',
+    reset: 'Reset PIN',
+    restoreFailed: 'We could not restore your session. Unlock to try again.',
+  },
+  biometrics: {
+    offerTitle: 'Unlock at a glance',
+    offerText:
+      'Use your face or fingerprint instead of the PIN. It stays on this phone, and your PIN always works too.',
+    enable: 'Turn on biometric unlock',
+    notNow: 'Not now',
+    use: 'Use biometrics',
+    usePin: 'Use PIN',
+    unavailable:
+      'This phone cannot protect your session with biometrics. Check its settings, or keep using your PIN.',
+  },
+  signOutReasons: {
+    revoked: 'You were signed out of all devices. Sign in again to continue.',
+    pinAttemptsExceeded: 'Too many wrong PINs. Sign in with an SMS code to choose a new one.',
+    pinForgotten: 'Sign in with an SMS code to choose a new PIN.',
+    accountClosed: 'Your account is closed. Thank you for trading with Phusa.',
+  },
+  storageFailed: {
+    title: 'Secure storage did not open',
+    text: 'Phusa keeps your session in this phone’s secure storage. Your orders and money are on the server and are not affected.',
+    signInAgain: 'Sign in with an SMS code',
+  },
+};
 
-export const vi: typeof en = {};
+export const vi: typeof en = {
+  confirmOrder: 'Xác nhận lệnh',
+  welcome: {
+    title: 'Giao dịch hàng hóa toàn cầu',
+    subtitle: 'Mua bán hai chiều hợp đồng tương lai, mở và đóng vị thế ngay trong ngày.',
+    otherLanguage: 'English',
+    signIn: 'Đăng nhập',
+    noAccount: 'Chưa có tài khoản?',
+    register: 'Đăng ký',
+    groups: {
+      agriculture: 'Nông sản',
+      industrial: 'Nguyên liệu',
+      metals: 'Kim loại',
+      energy: 'Năng lượng',
+    },
+  },
+  phone: { label: 'Số điện thoại', hint: 'Phusa sẽ gửi mã OTP 6 số qua SMS.' },
+  otp: {
+    title: 'Nhập mã OTP',
+    label: 'Mã OTP',
+    sentTo: 'Mã OTP 6 số đã được gửi tới',
+    warning: 'Mã có hiệu lực 5 phút. Nhân viên Phusa không bao giờ hỏi mã này.',
+    verify: 'Xác thực',
+    resend: 'Gửi lại mã',
+    resendIn: 'Gửi lại mã sau {{countdown}}',
+  },
+  pin: {
+    setupTitle: 'Tạo mã PIN',
+    choose: 'Chọn mã PIN 6 số',
+    repeat: 'Nhập lại mã PIN',
+    purpose: 'Mã PIN dùng để mở Phusa trên máy này và xác nhận các thao tác quan trọng.',
+    guessable: 'Mã PIN này quá dễ đoán. Tránh dùng dãy số lặp hoặc liên tiếp.',
+    mismatch: 'Hai mã PIN không khớp. Hãy nhập lại từ đầu.',
+    enter: 'Nhập mã PIN',
+    wrong: 'Mã PIN không đúng. Bạn còn {{attemptsLeft}} lần thử.',
+    storageFailed: 'Bộ nhớ bảo mật của máy không phản hồi. Hãy nhập lại mã PIN.',
+    progress: 'Đã nhập {{entered}} trên {{total}} số',
+    delete: 'Xóa số vừa nhập',
+    cancel: 'Hủy xác nhận',
+  },
+  lock: {
+    unlock: 'Mở khóa Phusa',
+    forgotPin: 'Quên mã PIN?',
+    resetHint: 'Đăng nhập lại bằng mã OTP rồi tạo mã PIN mới.',
+    reset: 'Đặt lại PIN',
+    restoreFailed: 'Chưa khôi phục được phiên đăng nhập. Hãy mở khóa để thử lại.',
+  },
+  biometrics: {
+    offerTitle: 'Mở khóa nhanh hơn',
+    offerText:
+      'Dùng khuôn mặt hoặc vân tay thay cho mã PIN. Dữ liệu sinh trắc học chỉ nằm trên máy này và bạn vẫn luôn dùng được mã PIN.',
+    enable: 'Bật mở khóa sinh trắc học',
+    notNow: 'Để sau',
+    use: 'Dùng sinh trắc học',
+    usePin: 'Dùng mã PIN',
+    unavailable:
+      'Máy này chưa bảo vệ được phiên đăng nhập bằng sinh trắc học. Hãy kiểm tra cài đặt của máy hoặc tiếp tục dùng mã PIN.',
+  },
+  signOutReasons: {
+    revoked: 'Bạn đã đăng xuất khỏi mọi thiết bị. Hãy đăng nhập lại để tiếp tục.',
+    pinAttemptsExceeded: 'Bạn nhập sai mã PIN quá nhiều lần. Hãy đăng nhập bằng OTP để tạo mã mới.',
+    pinForgotten: 'Hãy đăng nhập bằng OTP để tạo mã PIN mới.',
+    accountClosed: 'Tài khoản của bạn đã được đóng. Cảm ơn bạn đã đồng hành cùng Phusa.',
+  },
+  storageFailed: {
+    title: 'Không mở được bộ nhớ bảo mật',
+    text: 'Phusa lưu phiên đăng nhập trong bộ nhớ bảo mật của máy. Lệnh và tiền của bạn nằm trên máy chủ nên không bị ảnh hưởng.',
+    signInAgain: 'Đăng nhập bằng OTP',
+  },
+};

@@ -2,6 +2,11 @@ import type { IdentityRefusalCode } from '@phusa/core';
 
 export const en: Record<IdentityRefusalCode, string> = {
   InvalidPhone: 'Enter a Vietnamese mobile number, such as 0912 345 678.',
+  InvalidFullName: 'Enter your family and given names, in letters only.',
+  InvalidEmail: 'Enter an email address, such as name@example.com.',
+  ConsentRequired: 'We need this to open your account.',
+  BankRequired: 'Choose your bank.',
+  InvalidAccountNumber: 'Enter the account number: 6 to 19 digits or letters.',
   WrongCode: 'Wrong code. Attempts left: {{attemptsLeft}}.',
   CodeExpired: 'This code has expired or was already used. Ask for a new one.',
   OtpLocked: 'Too many wrong codes. Requests are locked for 15 minutes, until {{retryAt, time}}.',
@@ -21,6 +26,11 @@ export const en: Record<IdentityRefusalCode, string> = {
 
 export const vi: typeof en = {
   InvalidPhone: 'Hãy nhập số di động Việt Nam, ví dụ 0912 345 678.',
+  InvalidFullName: 'Hãy nhập đầy đủ họ và tên, chỉ gồm chữ cái.',
+  InvalidEmail: 'Hãy nhập địa chỉ email, ví dụ ten@example.com.',
+  ConsentRequired: 'Bạn cần xác nhận mục này để mở tài khoản.',
+  BankRequired: 'Hãy chọn ngân hàng.',
+  InvalidAccountNumber: 'Số tài khoản gồm 6 đến 19 chữ số hoặc chữ cái.',
   WrongCode: 'Mã không đúng. Bạn còn {{attemptsLeft}} lần thử.',
   CodeExpired: 'Mã đã hết hạn hoặc đã được dùng. Hãy yêu cầu mã mới.',
   OtpLocked: 'Bạn nhập sai quá nhiều lần. Yêu cầu bị khóa 15 phút, đến {{retryAt, time}}.',

@@ -1,0 +1,54 @@
+import { phoneSchema, profileSchema } from '@phusa/core';
+import type { ReactElement } from 'react';
+import { FormProvider } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useCallable } from '../../api/useCallable';
+import PhoneField from '../../components/auth/PhoneField';
+import AppText from '../../components/common/AppText';
+import Button from '../../components/common/Button';
+import ErrorNotice from '../../components/common/ErrorNotice';
+import Screen from '../../components/common/Screen';
+import ProfileFields, { EMPTY_PROFILE } from '../../components/onboarding/ProfileFields';
+import StepHeader from '../../components/onboarding/StepHeader';
+import { useDraftForm } from '../../components/onboarding/useDraftForm';
+import { useFormatters } from '../../i18n/useFormatters';
+import type { AuthScreenProps } from '../../navigation/authRoutes';
+
+const formSchema = profileSchema.extend({ phone: phoneSchema });
+
+export default function RegisterScreen({
+  navigation,
+  route,
+}: AuthScreenProps<'Register'>): ReactElement {
+  const { t } = useTranslation(['onboarding', 'common']);
+  const { locale } = useFormatters();
+  const requestOtp = useCallable('requestOtp');
+  const form = useDraftForm('register', formSchema, {
+    ...EMPTY_PROFILE,
+    phone: route.params.phoneText,
+  });
+
+  const submit = form.handleSubmit(({ phone, ...profile }) =>
+    requestOtp.mutate(
+      { phone, locale },
+      { onSuccess: () => navigation.navigate('Otp', { phone, profile }) },
+    ),
+  );
+
+  const footer = (
+    <>
+      <ErrorNotice error={requestOtp.error} />
+      <Button label={t('common:continue')} isBusy={requestOtp.isPending} onPress={submit} />
+    </>
+  );
+
+  return (
+    <Screen header={<StepHeader stage="profile" onBack={navigation.goBack} />} footer={footer}>
+      <AppText tone="secondary">{t('profile.intro')}</AppText>
+      <FormProvider {...form}>
+        <PhoneField onSubmitEditing={() => form.setFocus('fullName')} />
+        <ProfileFields />
+      </FormProvider>
+    </Screen>
+  );
+}
