@@ -11,8 +11,8 @@ import {
 import { useUser } from '../store/session';
 import { useStream } from '../store/useStream';
 import { defineQueryStream } from './streams';
-import { useLivePagedQuery } from './useLivePagedQuery';
-import type { PagedQuery } from './usePagedQuery';
+import { useInvalidateOnChange } from './useInvalidateOnChange';
+import { type PagedQuery, usePagedQuery } from './usePagedQuery';
 
 const LATEST_ITEM_COUNT = 10;
 
@@ -29,7 +29,8 @@ export function useLatestInboxItems(): InboxItem[] | undefined {
 export function useInbox(): PagedQuery<InboxItem> {
   const userId = useUser().id;
   const latestIds = useLatestInboxItems()?.map(item => item.id);
-  return useLivePagedQuery('inbox', db => buildInboxQuery(db, userId), latestIds?.join());
+  useInvalidateOnChange('inbox', latestIds?.join());
+  return usePagedQuery(['inbox'], db => buildInboxQuery(db, userId));
 }
 
 function buildInboxQuery(db: Firestore, userId: string): Query {

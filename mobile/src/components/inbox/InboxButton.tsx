@@ -1,17 +1,16 @@
-import { type NavigationProp, useNavigation } from '@react-navigation/native';
 import Bell from 'lucide-react-native/icons/bell';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useLatestInboxItems } from '../../api/inbox';
-import type { RootRoutes } from '../../navigation/types';
+import { useRootNavigation } from '../../navigation/useRootNavigation';
 import { useUser } from '../../store/session';
 import { colors, radii } from '../../theme';
 import IconButton from '../common/IconButton';
 
 export default function InboxButton(): ReactElement {
   const { t } = useTranslation('inbox');
-  const navigation = useNavigation<NavigationProp<RootRoutes>>();
+  const navigation = useRootNavigation();
   const { inboxReadAt } = useUser();
   const hasUnread = useLatestInboxItems()?.some(item => item.createdAt > inboxReadAt);
   return (

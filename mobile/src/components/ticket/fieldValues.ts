@@ -1,4 +1,11 @@
-import { type Contract, convertPriceToTicks, parsePrice, type Ticks } from '@phusa/core';
+import {
+  type Contract,
+  convertPriceToTicks,
+  formatPrice,
+  type Locale,
+  parsePrice,
+  type Ticks,
+} from '@phusa/core';
 
 /** Returns null when `text` is empty, malformed, off tick or a price that `contract` does not allow. */
 export function parseTicks(
@@ -14,4 +21,13 @@ export function parseTicks(
 export function parseCount(text: string, max: number): number | null {
   const count = /^\d+$/.test(text.trim()) ? Number(text) : 0;
   return count >= 1 && count <= max ? count : null;
+}
+
+/** Returns the text of a price field that holds `ticks`, which is empty when there is no price. */
+export function formatPriceText(
+  ticks: Ticks | null | undefined,
+  { tickSize }: Pick<Contract, 'tickSize'>,
+  locale: Locale,
+): string {
+  return ticks === null || ticks === undefined ? '' : formatPrice(ticks, tickSize, locale);
 }

@@ -1,9 +1,9 @@
-import { type ReactElement, type ReactNode, useEffect, useMemo, useState } from 'react';
-import { getOrderStream } from '../../api/orders';
+import { type ReactElement, type ReactNode, useEffect, useMemo, useReducer } from 'react';
+import { getCommandOrderStream } from '../../api/orders';
 import { useUser } from '../../store/session';
 import {
-  type UnconfirmedOrder,
-  type UnconfirmedOrders,
+  isOutcomeUnknown,
+  reduceUnconfirmedOrders,
   UnconfirmedOrdersContext,
   useUnconfirmedOrders,
 } from '../../store/unconfirmedOrders';
@@ -13,39 +13,25 @@ type Props = { children: ReactNode };
 
 /** Sits above the navigator, so that the check on an order continues after its ticket is closed. */
 export default function UnconfirmedOrdersProvider({ children }: Props): ReactElement {
-  const [entries, setEntries] = useState<UnconfirmedOrder[]>([]);
-  const value = useMemo<UnconfirmedOrders>(
-    () => ({
-      entries,
-      addEntry: entry =>
-        setEntries(current =>
-          current.some(({ id }) => id === entry.id) ? current : [...current, entry],
-        ),
-      resolveEntry: order =>
-        setEntries(current =>
-          current.map(entry => (entry.id === order.id ? { ...entry, placedOrder: order } : entry)),
-        ),
-      removeEntry: id => setEntries(current => current.filter(entry => entry.id !== id)),
-    }),
-    [entries],
-  );
+  const [entries, dispatch] = useReducer(reduceUnconfirmedOrders, []);
+  const value = useMemo(() => ({ entries, dispatch }), [entries]);
   return (
     <UnconfirmedOrdersContext value={value}>
       {children}
-      {entries.map(({ id, placedOrder }) =>
-        placedOrder ? null : <OrderListener key={id} orderId={id} />,
-      )}
+      {entries.filter(isOutcomeUnknown).map(({ id }) => (
+        <OrderListener key={id} id={id} />
+      ))}
     </UnconfirmedOrdersContext>
   );
 }
 
-function OrderListener({ orderId }: { orderId: string }): null {
-  const { resolveEntry } = useUnconfirmedOrders();
-  const order = useStream(getOrderStream(useUser().id, orderId)).data?.[0];
+function OrderListener({ id }: { id: string }): null {
+  const { dispatch } = useUnconfirmedOrders();
+  const order = useStream(getCommandOrderStream(useUser().id, id)).data?.[0];
   useEffect(() => {
     if (order) {
-      resolveEntry(order);
+      dispatch({ type: 'placed', id, order });
     }
-  }, [order, resolveEntry]);
+  }, [dispatch, id, order]);
   return null;
 }

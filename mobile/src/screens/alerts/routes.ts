@@ -1,3 +1,10 @@
 import type { AreaRoutes } from '../../navigation/types';
+import InboxScreen from './InboxScreen';
+import NotificationSettingsScreen from './NotificationSettingsScreen';
+import PriceAlertsScreen from './PriceAlertsScreen';
 
-export const alertRoutes = {} satisfies AreaRoutes;
+export const alertRoutes: AreaRoutes = {
+  Inbox: InboxScreen,
+  NotificationSettings: NotificationSettingsScreen,
+  PriceAlerts: PriceAlertsScreen,
+};

@@ -1,3 +1,4 @@
 import type { AreaRoutes } from '../../navigation/types';
+import OrderTicketScreen from './OrderTicketScreen';
 
-export const tradeRoutes = {} satisfies AreaRoutes;
+export const tradeRoutes: AreaRoutes = { OrderTicket: OrderTicketScreen };

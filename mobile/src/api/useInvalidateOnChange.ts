@@ -1,14 +1,8 @@
 import { useQueryClient } from '@tanstack/react-query';
-import type { Firestore, Query } from 'firebase/firestore';
 import { useEffect, useRef } from 'react';
-import { type PagedQuery, usePagedQuery } from './usePagedQuery';
 
-/** A paged query that reloads its pages whenever `revision` changes. */
-export function useLivePagedQuery<Item>(
-  key: string,
-  buildQuery: (db: Firestore) => Query,
-  revision: unknown,
-): PagedQuery<Item> {
+/** Reloads the queries whose key starts with `key` whenever `revision` changes. */
+export function useInvalidateOnChange(key: string, revision: unknown): void {
   const queryClient = useQueryClient();
   const loadedRevision = useRef(revision);
 
@@ -20,6 +14,4 @@ export function useLivePagedQuery<Item>(
       void queryClient.cancelQueries(filter).then(() => queryClient.invalidateQueries(filter));
     }
   }, [queryClient, key, revision]);
-
-  return usePagedQuery<Item>([key], buildQuery);
 }

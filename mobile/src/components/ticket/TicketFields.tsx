@@ -1,0 +1,67 @@
+import { type OrderType, TIMES_IN_FORCE, valueAccount } from '@phusa/core';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { GlossaryTerm } from '../../i18n/messages/glossary';
+import { useFormatters } from '../../i18n/useFormatters';
+import ChipGroup from '../common/ChipGroup';
+import TermLabel from '../common/TermLabel';
+import Figure from '../trade/Figure';
+import LevelField from './LevelField';
+import MarketPriceBox from './MarketPriceBox';
+import { LEVEL_FIELDS } from './orderValues';
+import QuantityField from './QuantityField';
+import SideSwitch from './SideSwitch';
+import SizeChips from './SizeChips';
+import type { Ticket } from './useTicket';
+
+type Props = { ticket: Ticket };
+
+const TYPE_TERMS: Record<OrderType, GlossaryTerm> = {
+  Market: 'marketOrder',
+  Limit: 'limitOrder',
+  StopLoss: 'stopLoss',
+  TakeProfit: 'takeProfit',
+  TrailingStop: 'trailingStop',
+};
+
+/** The column beside the book. */
+export default function TicketFields({ ticket }: Props): ReactElement {
+  const { t } = useTranslation(['ticket', 'common']);
+  const { formatVnd } = useFormatters();
+  const { contract, values, maxQty } = ticket;
+  const { freeMarginVnd } = valueAccount(ticket.context.account, ticket.context.market);
+  const levelField = LEVEL_FIELDS[values.type];
+  return (
+    <>
+      <SideSwitch value={values.side} onChange={ticket.setSide} />
+      {levelField ? (
+        <LevelField
+          key={levelField}
+          name={levelField}
+          contract={contract}
+          refusal={ticket.refusal}
+        />
+      ) : (
+        <MarketPriceBox />
+      )}
+      <QuantityField
+        label={t('quantity')}
+        hint={t('maxQty', { lots: t('common:lots', { count: maxQty }) })}
+        value={values.qty}
+        onChange={ticket.setQty}
+      />
+      <SizeChips maxQty={maxQty} value={values.qty} onChange={ticket.setQty} />
+      {values.type === 'Limit' ? (
+        <ChipGroup
+          isStretched
+          label={t('timeInForce')}
+          options={TIMES_IN_FORCE.map(value => ({ value, label: t(`timesInForce.${value}`) }))}
+          value={values.timeInForce}
+          onChange={timeInForce => ticket.form.setValue('timeInForce', timeInForce)}
+        />
+      ) : null}
+      <Figure label={t('freeMargin')} value={formatVnd(freeMarginVnd)} />
+      <TermLabel term={TYPE_TERMS[values.type]} />
+    </>
+  );
+}

@@ -1,0 +1,67 @@
+import { isAmendable, type Order } from '@phusa/core';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAmendOrder } from '../../api/orders';
+import { useIsOnline } from '../../store/network';
+import { useOpenOrders } from '../../store/portfolio';
+import Button from '../common/Button';
+import Notice from '../common/Notice';
+import Sheet from '../common/Sheet';
+import { useOrderContext } from '../ticket/useOrderContext';
+import AmendSheet from './AmendSheet';
+import OrderSummary from './OrderSummary';
+
+type Props = { initialOrder: Order; onCancel: (order: Order) => void; onClose: () => void };
+
+/** Follows one order: its amendment form while it can be amended, otherwise the reason why not. */
+export default function OrderSheet({ initialOrder, onCancel, onClose }: Props): ReactElement {
+  const { t } = useTranslation('trade');
+  const { id, symbol } = initialOrder;
+  const order = useOpenOrders().data?.find(other => other.id === id);
+  const context = useOrderContext(symbol);
+  const contract = context?.market.contracts.get(symbol);
+  const isOnline = useIsOnline();
+  const amend = useAmendOrder();
+
+  if (!order) {
+    return (
+      <Sheet title={t('order.title')} onClose={onClose}>
+        <Notice message={t('order.ended')} />
+      </Sheet>
+    );
+  }
+  const cancelButton = (
+    <Button
+      kind="danger"
+      label={t('order.cancelOrder')}
+      isDisabled={!isOnline || amend.isPending}
+      onPress={() => onCancel(order)}
+    />
+  );
+  // An order is not amendable while its own amendment is in flight.
+  if (context && contract && (isAmendable(order) || amend.isPending)) {
+    return (
+      <AmendSheet
+        order={order}
+        contract={contract}
+        context={context}
+        cancelButton={cancelButton}
+        isSaving={amend.isPending}
+        error={amend.error}
+        onSave={changes =>
+          amend.mutate({ ...changes, id }, { onSuccess: amended => amended && onClose() })
+        }
+        onClose={onClose}
+      />
+    );
+  }
+  return (
+    <Sheet title={t('order.title')} onClose={onClose} footer={cancelButton}>
+      <OrderSummary order={order} />
+      <Notice
+        tone="secondary"
+        message={t(order.isArmed ? 'order.notAmendable' : 'order.awaitsEntry')}
+      />
+    </Sheet>
+  );
+}

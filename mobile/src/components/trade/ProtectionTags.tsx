@@ -1,0 +1,38 @@
+import { getOpenQty, type Order } from '@phusa/core';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormatters } from '../../i18n/useFormatters';
+import Row from '../common/Row';
+import Tag from '../common/Tag';
+import type { OpenPosition } from './usePositions';
+import { useProtection } from './useProtection';
+
+type Props = { position: OpenPosition };
+
+export default function ProtectionTags({ position }: Props): ReactElement | null {
+  const { t } = useTranslation(['trade', 'common']);
+  const { formatPrice } = useFormatters();
+  const protection = useProtection(position);
+  if (!protection) {
+    return null;
+  }
+
+  function describeExit(order: Order): string {
+    const trigger = formatPrice(order.trigger, position.contract.tickSize);
+    const label = `${t(`common:orderTypes.${order.type}`)} ${trigger}`;
+    const count = getOpenQty(order);
+    return count < Math.abs(position.netQty) ? `${label} · ${t('common:lots', { count })}` : label;
+  }
+
+  const { stops, takeProfits, unprotectedQty } = protection;
+  return (
+    <Row isWrapping gap="xs">
+      {[...stops, ...takeProfits].map(order => (
+        <Tag key={order.id} label={describeExit(order)} />
+      ))}
+      {unprotectedQty > 0 ? (
+        <Tag tone="caution" label={t('position.unprotected', { count: unprotectedQty })} />
+      ) : null}
+    </Row>
+  );
+}
