@@ -1,12 +1,15 @@
+import type { TriggerDirection } from '../orders/triggers';
 import type { EpochMs, Ticks } from '../units';
+
+/** Per user. */
+export const MAX_ALERTS = 500;
 
 /** `alerts/{userId}_{id}`. Deleted when it fires; the inbox keeps the record. */
 export type PriceAlert = {
   id: string;
   userId: string;
   symbol: string;
-  /** `Above` fires on a trade at or above `price`. */
-  direction: 'Above' | 'Below';
+  direction: TriggerDirection;
   price: Ticks;
   createdAt: EpochMs;
 };

@@ -13,11 +13,10 @@ export type InboxEvent =
   | { kind: 'MarginCall'; marginRatio: number; shortfallVnd: Vnd }
   | { kind: 'ExpiryWarning'; symbol: string; daysLeft: number; closeBy: EpochMs };
 
-/** `inbox/{id}`. */
-export type InboxItem = InboxEvent & {
-  id: string;
-  userId: string;
-  createdAt: EpochMs;
-  /** True for a margin call or forced close until the gateway has sent its SMS. */
+export type InboxNotice = InboxEvent & {
+  /** True for the first margin call or forced close of an episode, until the gateway has sent its SMS. */
   isSmsPending: boolean;
 };
+
+/** `inbox/{id}`. */
+export type InboxItem = InboxNotice & { id: string; userId: string; createdAt: EpochMs };

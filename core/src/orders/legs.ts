@@ -1,7 +1,14 @@
 import type { Ticks } from '../units';
 import { getSideSign } from './sides';
 import { isOpenOrder } from './status';
-import type { LegName, LegTriggers, Order, OrderType, Side } from './types';
+import {
+  LEG_NAMES,
+  type LegName,
+  type LegTriggers,
+  type Order,
+  type OrderType,
+  type Side,
+} from './types';
 
 export const LEG_TYPES: Record<LegName, OrderType> = {
   stopLoss: 'StopLoss',
@@ -10,6 +17,10 @@ export const LEG_TYPES: Record<LegName, OrderType> = {
 
 export function getLegId(parentId: string, legName: LegName): string {
   return `${parentId}.${legName}`;
+}
+
+export function listLegIds(parentId: string): string[] {
+  return LEG_NAMES.map(legName => getLegId(parentId, legName));
 }
 
 /** Returns the triggers of the open legs of entry `parentId` that are among `orders`. */

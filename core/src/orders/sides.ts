@@ -10,6 +10,12 @@ export function getOppositeSide(side: Side): Side {
   return side === 'Buy' ? 'Sell' : 'Buy';
 }
 
+export type MarketSide = Pick<Order, 'symbol' | 'side'>;
+
+export function isOnSameSide(first: MarketSide, second: MarketSide): boolean {
+  return first.symbol === second.symbol && first.side === second.side;
+}
+
 /** Returns the side that opened a position of `netQty`, which must not be zero. */
 export function getOpeningSide(netQty: Lots): Side {
   return netQty > 0 ? 'Buy' : 'Sell';

@@ -2,8 +2,12 @@ import type { Contract } from '../contracts';
 import type { Side } from '../orders/types';
 import { DAY_MS, type EpochMs } from '../units';
 
+type CloseByTimes = Pick<Contract, 'longCloseBy' | 'shortCloseBy'>;
+
+const FIRST_NOTICE_DAYS = 5;
+
 /** The days left at which a holder is notified, in ascending order. Zero is the forced close. */
-const NOTICE_DAYS = [0, 1, 2, 5];
+const NOTICE_DAYS = [0, 1, 2, FIRST_NOTICE_DAYS];
 
 export type ExpiryState = {
   closeBy: EpochMs;
@@ -19,7 +23,7 @@ export type ExpiryState = {
 
 /** `openingSide` is Buy for a long position and Sell for a short one. */
 export function getExpiryState(
-  contract: Pick<Contract, 'longCloseBy' | 'shortCloseBy'>,
+  contract: CloseByTimes,
   openingSide: Side,
   now: EpochMs,
 ): ExpiryState {
@@ -34,10 +38,12 @@ export function getExpiryState(
   };
 }
 
+/** True from the first notice to either side. */
+export function isNearExpiry(contract: CloseByTimes, now: EpochMs): boolean {
+  return now >= Math.min(contract.longCloseBy, contract.shortCloseBy) - FIRST_NOTICE_DAYS * DAY_MS;
+}
+
 /** True once both longs and shorts are past their close-by time. */
-export function isContractExpired(
-  contract: Pick<Contract, 'longCloseBy' | 'shortCloseBy'>,
-  now: EpochMs,
-): boolean {
+export function isContractExpired(contract: CloseByTimes, now: EpochMs): boolean {
   return now >= Math.max(contract.longCloseBy, contract.shortCloseBy);
 }

@@ -1,0 +1,42 @@
+import { Refusal } from '../../api/refusal';
+import { getExposure } from '../../positions/exposure';
+import type { ClosePositionRequest } from '../callables';
+import { splitOrderQty } from '../quantities';
+import { getClosingSide } from '../sides';
+import { assertValidQty } from '../terms';
+import { MAX_OPEN_ORDERS, MAX_ORDER_QTY, type Order } from '../types';
+import { placeCheckedOrder } from './place';
+import type { OrderCommand } from './types';
+
+/** The orders have the ids `<id>.close1`, `<id>.close2` and so on. Repeating `id` returns them. */
+export function createCloseCommand({
+  id,
+  symbol,
+  qty,
+  price,
+}: ClosePositionRequest): OrderCommand<Order[]> {
+  assertValidQty(qty, MAX_OPEN_ORDERS * MAX_ORDER_QTY);
+  const parts = splitOrderQty(qty).map((partQty, index) => ({
+    id: `${id}.close${index + 1}`,
+    qty: partQty,
+  }));
+  return {
+    orderIds: parts.map(part => part.id),
+    symbols: [symbol],
+    apply(draft, user) {
+      const placedOrders = parts.flatMap(part => draft.orders.get(part.id) ?? []);
+      if (placedOrders.length > 0) {
+        return placedOrders;
+      }
+      const { netQty } = getExposure(draft.account, symbol);
+      if (qty > Math.abs(netQty)) {
+        throw new Refusal('ExceedsPosition');
+      }
+      const side = getClosingSide(netQty);
+      const type = typeof price === 'number' ? 'Limit' : 'Market';
+      return parts.map(part =>
+        placeCheckedOrder(draft, user, { ...part, symbol, side, type, price, reduceOnly: true }),
+      );
+    },
+  };
+}
