@@ -1,12 +1,15 @@
 import type { AuditEntry } from '@phusa/core';
-import type { WriteBatch } from 'firebase-admin/firestore';
+import type { DocumentReference } from 'firebase-admin/firestore';
 import type { BackendContext } from '../context';
 import { getAudit } from '../store/collections';
+
+/** A write batch or a transaction. */
+type AtomicWriter = { create: (ref: DocumentReference<AuditEntry>, entry: AuditEntry) => unknown };
 
 /** Adds the audit entry to the `batch` of the change, so that neither is stored without the other. */
 export function writeAuditEntry(
   { db, clock }: Pick<BackendContext, 'db' | 'clock'>,
-  batch: WriteBatch,
+  batch: AtomicWriter,
   entry: Omit<AuditEntry, 'id' | 'createdAt'>,
 ): void {
   const entryRef = getAudit(db).doc();

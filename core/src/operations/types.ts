@@ -1,4 +1,4 @@
-import type { EpochMs } from '../units';
+import type { EpochMs, Lots } from '../units';
 
 /** `incidents/{id}`: a disagreement that operations must resolve. */
 export type Incident = {
@@ -17,4 +17,12 @@ export type GatewayStatus = {
   startedAt: EpochMs;
   isExchangeConnected: boolean;
   updatedAt: EpochMs;
+};
+
+/** The positions of all clients in one contract. `shortQty` is not negative. */
+export type ContractExposure = {
+  symbol: string;
+  longQty: Lots;
+  shortQty: Lots;
+  accountCount: number;
 };

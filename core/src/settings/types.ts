@@ -1,3 +1,5 @@
+import type { ExchangeRate } from '../contracts/types';
+
 /** `settings/risk`. Ratios of equity to maintenance margin: 1 is 100%. */
 export type RiskSettings = { warningRatio: number; liquidationRatio: number };
 
@@ -10,3 +12,8 @@ export type TransferSettings = {
   designatedBank: { bankCode: string; accountNumber: string; holderName: string };
   newBankLinkWaitHours: number;
 };
+
+export const EXCHANGE_RATES_PATH = 'settings/exchangeRates';
+
+/** The rate in force for each currency. Earlier rates are in the audit log. */
+export type ExchangeRates = Partial<Record<string, ExchangeRate>>;

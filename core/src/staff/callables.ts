@@ -1,6 +1,74 @@
+import { z } from 'zod';
 import type { CallableSpecs } from '../api/types';
+import { documentIdSchema } from '../api/schemas';
+import { findBank } from '../identity/banks';
+import type { ContractExposure } from '../operations/types';
+import { createExpectedSchema } from '../settings/schemas';
+import type { RiskSettings, TransferSettings } from '../settings/types';
+import { describeRule } from './rules';
+import { ROLES } from './types';
 
 /** Refusals that only staff functions give. */
-export type StaffRefusalCode = 'SelfApproval' | 'AlreadyHandled';
+export type StaffRefusalCode =
+  | 'SelfApproval'
+  | 'AlreadyHandled'
+  | 'StaleEdit'
+  | 'UnknownPhone'
+  | 'LastAdmin'
+  | 'ImmutableTerm'
+  | 'ContractInUse'
+  | 'MissingExchangeRate'
+  | 'FutureRateDate'
+  | 'FigureOutOfRange';
 
-export const staffCallables = {} satisfies CallableSpecs;
+const roleSpec = {
+  access: 'admin',
+  request: z.object({ phone: z.string().trim().min(1).max(30), role: z.enum(ROLES) }),
+  response: z.void(),
+} as const;
+
+export const staffCallables = {
+  /** The owner of `phone` must have signed in once. */
+  grantRole: roleSpec,
+  removeRole: roleSpec,
+  saveRiskSettings: {
+    access: 'operations',
+    request: z
+      .object({
+        warningPct: z.int().min(1).max(500),
+        liquidationPct: z.int().min(1).max(100),
+        expected: createExpectedSchema<RiskSettings>(),
+      })
+      .refine(
+        ({ warningPct, liquidationPct }) => liquidationPct < warningPct,
+        describeRule('LiquidationAboveWarning', 'liquidationPct'),
+      ),
+    response: z.void(),
+  },
+  saveTransferSettings: {
+    access: 'operations',
+    request: z.object({
+      bankCode: z.string().refine(findBank, describeRule('UnknownBank')),
+      accountNumber: z
+        .string()
+        .trim()
+        .regex(/^[A-Za-z0-9]{4,19}$/),
+      holderName: z.string().trim().min(1).max(100),
+      newBankLinkWaitHours: z.int().min(0).max(720),
+      expected: createExpectedSchema<TransferSettings>(),
+    }),
+    response: z.void(),
+  },
+  /** `note` says what was done, and is kept in the audit log. */
+  resolveIncident: {
+    access: 'operations',
+    request: z.object({ id: documentIdSchema, note: z.string().trim().min(1).max(500) }),
+    response: z.void(),
+  },
+  /** Lists the contracts in which clients hold positions. */
+  listContractExposures: {
+    access: 'operations',
+    request: z.object({}),
+    response: z.custom<ContractExposure[]>(),
+  },
+} satisfies CallableSpecs;

@@ -1,2 +1,3 @@
 export * from './callables';
+export * from './rules';
 export * from './types';

@@ -19,3 +19,6 @@ export type AuditEntry = {
   after: object | null;
   createdAt: EpochMs;
 };
+
+/** The `actorId` of a change made with `npm run grant-admin`. */
+export const COMMAND_LINE_ACTOR_ID = 'commandLine';

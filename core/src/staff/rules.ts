@@ -1,0 +1,18 @@
+/** The rules of staff requests that zod has no issue code for. */
+export type StaffRule =
+  | 'DuplicateSymbol'
+  | 'LargeRateChange'
+  | 'LiquidationAboveWarning'
+  | 'MaintenanceAboveInitial'
+  | 'RateBackdated'
+  | 'SymbolMismatch'
+  | 'UnknownBank'
+  | 'UnknownTimeZone';
+
+/** Returns the options of a zod refinement whose issue names `rule`, for a form to put into words. */
+export function describeRule(
+  rule: StaffRule,
+  ...path: string[]
+): { path: string[]; params: { rule: StaffRule } } {
+  return { path, params: { rule } };
+}
