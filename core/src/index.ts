@@ -17,6 +17,7 @@ export * from './prices';
 export * from './quotes';
 export * from './settings';
 export * from './sizing';
+export * from './spreadsheet';
 export * from './staff';
 export * from './statements';
 export * from './text';

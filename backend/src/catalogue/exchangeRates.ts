@@ -1,6 +1,6 @@
 import {
   type Contract,
-  type ContractTerms,
+  type ListingTerms,
   deriveVndFigures,
   EXCHANGE_RATES_PATH,
   type ExchangeRate,
@@ -20,7 +20,7 @@ export function getExchangeRatesRef(db: Firestore): DocumentReference<ExchangeRa
 
 /** Returns the fields of a contract that follow from `exchangeRate`. Refuses a figure of 0 đồng. */
 export function getRateFields(
-  terms: ContractTerms,
+  terms: ListingTerms,
   exchangeRate: ExchangeRate | undefined,
 ): RateFields {
   if (!exchangeRate) {

@@ -1,8 +1,8 @@
 import {
   type Contract,
   type ContractChange,
-  type ContractTerms,
-  getContractTerms,
+  type ListingTerms,
+  getListingTerms,
   getDeliveryMonth,
   IMMUTABLE_TERMS,
   listChangedTerms,
@@ -49,7 +49,7 @@ async function assertChangeAllowed(
   listed: Contract | undefined,
   { expected, terms }: ContractChange,
 ): Promise<void> {
-  assertUnchanged<ContractTerms>(listed && getContractTerms(listed), expected);
+  assertUnchanged<ListingTerms>(listed && getListingTerms(listed), expected);
   const changedTerms = listed ? listChangedTerms(listed, terms) : [];
   if (changedTerms.some(name => IMMUTABLE_TERMS.includes(name))) {
     throw new Refusal('ImmutableTerm', { symbol: terms.symbol });

@@ -4,7 +4,7 @@ import type { CallableSpecs } from '../api/types';
 import { CONTRACT_STATUSES, type ExchangeRate } from '../contracts/types';
 import { currencySchema, createExpectedSchema } from '../settings/schemas';
 import { describeRule } from '../staff/rules';
-import { type ContractTerms, contractTermsSchema } from './terms';
+import { type ListingTerms, listingTermsSchema } from './terms';
 
 /** The most contracts that one call, and so one import, can save. */
 export const MAX_CONTRACT_CHANGES = 500;
@@ -13,11 +13,11 @@ export const MAX_CONTRACT_CHANGES = 500;
 export const LARGE_RATE_CHANGE_PCT = 5;
 
 const contractChangeSchema = z.object({
-  expected: createExpectedSchema<ContractTerms>(),
-  terms: contractTermsSchema,
+  expected: createExpectedSchema<ListingTerms>(),
+  terms: listingTermsSchema,
 });
 
-export type ContractChange = { expected: ContractTerms | null; terms: ContractTerms };
+export type ContractChange = { expected: ListingTerms | null; terms: ListingTerms };
 
 export function isLargeRateChange(current: ExchangeRate | null, vndPerUnit: number): boolean {
   return (

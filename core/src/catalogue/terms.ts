@@ -1,19 +1,20 @@
 import { z } from 'zod';
 import { symbolSchema } from '../api/schemas';
+import { formatSymbol, MONTH_CODES } from '../contracts/symbols';
 import { CATEGORIES, type Contract, CONTRACT_VARIANTS, WEEKDAYS } from '../contracts/types';
+import { isValidTimeZone } from '../hours/sessionText';
 import { currencySchema } from '../settings/schemas';
 import { describeRule } from '../staff/rules';
+import { DAY_MS, type EpochMs } from '../units';
 
-const MONTH_LETTERS = 'FGHJKMNQUVXZ';
-const MONTH_CODE_PATTERN = new RegExp(`^([${MONTH_LETTERS}])(\\d\\d)$`);
-const ROLLING_SUFFIXES = ['', '3M'];
+const MONTH_CODE_PATTERN = new RegExp(`^([${MONTH_CODES}])(\\d\\d)$`);
 
 const textSchema = z.string().trim().min(1).max(80);
 const amountSchema = z.number().positive().max(1e10);
 const timeOfDaySchema = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/);
 const instantSchema = z.int().positive().max(Date.UTC(2200, 0));
 
-export const timeZoneSchema = textSchema.refine(isTimeZone, describeRule('UnknownTimeZone'));
+export const timeZoneSchema = textSchema.refine(isValidTimeZone, describeRule('UnknownTimeZone'));
 
 const sessionSchema = z.object({
   opensOn: z.array(z.enum(WEEKDAYS)).min(1).max(WEEKDAYS.length),
@@ -52,7 +53,7 @@ const termsShape = {
 export type TermName = keyof typeof termsShape;
 
 /** What operations enter for a contract. The rest is derived, or is its status. */
-export type ContractTerms = Pick<Contract, TermName>;
+export type ListingTerms = Pick<Contract, TermName>;
 
 const TERM_NAMES = Object.keys(termsShape) as TermName[];
 
@@ -62,19 +63,27 @@ export const IMMUTABLE_TERMS: readonly TermName[] = ['symbol', 'productCode', 't
 /** These set the value of a tick, so changing one would restate the P/L of open positions. */
 export const TICK_VALUE_TERMS: readonly TermName[] = ['contractSize', 'currency', 'quoteScale'];
 
-export const contractTermsSchema = z
+export const listingTermsSchema = z
   .object(termsShape)
   .refine(isSymbolOfProduct, describeRule('SymbolMismatch', 'symbol'))
   .refine(
     terms => terms.maintenanceMargin <= terms.initialMargin,
     describeRule('MaintenanceAboveInitial', 'maintenanceMargin'),
+  )
+  .refine(
+    terms => terms.longCloseBy < getExpiryEnd(terms),
+    describeRule('CloseByAfterExpiry', 'longCloseBy'),
+  )
+  .refine(
+    terms => terms.shortCloseBy < getExpiryEnd(terms),
+    describeRule('CloseByAfterExpiry', 'shortCloseBy'),
   );
 
-export function getContractTerms(contract: ContractTerms): ContractTerms {
-  return Object.fromEntries(TERM_NAMES.map(name => [name, contract[name]])) as ContractTerms;
+export function getListingTerms(contract: ListingTerms): ListingTerms {
+  return Object.fromEntries(TERM_NAMES.map(name => [name, contract[name]])) as ListingTerms;
 }
 
-export function listChangedTerms(before: ContractTerms, after: ContractTerms): TermName[] {
+export function listChangedTerms(before: ListingTerms, after: ListingTerms): TermName[] {
   return TERM_NAMES.filter(name => serializeTerm(before[name]) !== serializeTerm(after[name]));
 }
 
@@ -84,24 +93,19 @@ export function getDeliveryMonth({
   productCode,
 }: Pick<Contract, 'symbol' | 'productCode'>): string | null {
   const match = MONTH_CODE_PATTERN.exec(symbol.slice(productCode.length));
-  return match && `20${match[2]}-${String(MONTH_LETTERS.indexOf(match[1]) + 1).padStart(2, '0')}`;
+  return match && `20${match[2]}-${String(MONTH_CODES.indexOf(match[1]) + 1).padStart(2, '0')}`;
 }
 
 function isSymbolOfProduct(terms: Pick<Contract, 'symbol' | 'productCode'>): boolean {
-  const { symbol, productCode } = terms;
-  const isRolling = ROLLING_SUFFIXES.includes(symbol.slice(productCode.length));
-  return symbol.startsWith(productCode) && (isRolling || getDeliveryMonth(terms) !== null);
+  return terms.symbol === formatSymbol(terms.productCode, getDeliveryMonth(terms));
+}
+
+/** Every exchange's trading day has ended by midnight UTC. */
+function getExpiryEnd({ expiry }: Pick<Contract, 'expiry'>): EpochMs {
+  return Date.parse(expiry) + DAY_MS;
 }
 
 /** The key list fixes the order of a session's fields, which Firestore does not preserve. */
 function serializeTerm(value: unknown): string {
   return JSON.stringify(value, Object.keys(sessionSchema.shape));
-}
-
-function isTimeZone(timeZone: string): boolean {
-  try {
-    return Boolean(new Intl.DateTimeFormat('en', { timeZone }));
-  } catch {
-    return false;
-  }
 }

@@ -1,5 +1,6 @@
 /** The rules of staff requests that zod has no issue code for. */
 export type StaffRule =
+  | 'CloseByAfterExpiry'
   | 'DuplicateSymbol'
   | 'LargeRateChange'
   | 'LiquidationAboveWarning'
