@@ -3,6 +3,7 @@ import type { StackOptions } from '../stack/runStack';
 import { seedBank } from './seedBank';
 import { seedCandles } from './seedCandles';
 import { seedContracts } from './seedContracts';
+import { seedExchangeRates } from './seedExchangeRates';
 import { seedLogins } from './seedLogins';
 import { seedNews } from './seedNews';
 
@@ -12,6 +13,8 @@ export type Seed = (context: FunctionsContext, options: StackOptions) => Promise
 export const seedDatabase: Seed = async (context, options) => {
   await seedContracts(context, options);
   await Promise.all(
-    [seedCandles, seedBank, seedLogins, seedNews].map(seed => seed(context, options)),
+    [seedCandles, seedBank, seedExchangeRates, seedLogins, seedNews].map(seed =>
+      seed(context, options),
+    ),
   );
 };

@@ -2,8 +2,7 @@
 export type Readings<Convention extends string, Value> = Record<Convention, Value | null>;
 
 export type ParsedCell<Value> =
-  | { value: Value; problem: null }
-  | { value: null; problem: 'Invalid' | 'Ambiguous' };
+  { value: Value; problem: null } | { value: null; problem: 'Invalid' | 'Ambiguous' };
 
 /** Returns the convention that `cells` prove, or null when they prove none or contradict each other. */
 export function inferConvention<Convention extends string>(
@@ -23,7 +22,9 @@ export function selectReading<Convention extends string, Value>(
   readings: Readings<Convention, Value>,
   convention: Convention | null,
 ): ParsedCell<Value> {
-  const values = [...new Set(Object.values<Value | null>(readings))].filter(value => value !== null);
+  const values = [...new Set(Object.values<Value | null>(readings))].filter(
+    value => value !== null,
+  );
   if (values.length === 0) {
     return { value: null, problem: 'Invalid' };
   }

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import type { CallableSpecs } from '../api/types';
 import { documentIdSchema } from '../api/schemas';
-import { findBank } from '../identity/banks';
+import { bankAccountSchema } from '../identity/bankAccount';
 import type { ContractExposure } from '../operations/types';
 import { createExpectedSchema } from '../settings/schemas';
 import type { RiskSettings, TransferSettings } from '../settings/types';
@@ -47,13 +47,8 @@ export const staffCallables = {
   },
   saveTransferSettings: {
     access: 'operations',
-    request: z.object({
-      bankCode: z.string().refine(findBank, describeRule('UnknownBank')),
-      accountNumber: z
-        .string()
-        .trim()
-        .regex(/^[A-Za-z0-9]{4,19}$/),
-      holderName: z.string().trim().min(1).max(100),
+    request: bankAccountSchema.extend({
+      holderName: z.string().trim().min(1).pipe(bankAccountSchema.shape.holderName),
       newBankLinkWaitHours: z.int().min(0).max(720),
       expected: createExpectedSchema<TransferSettings>(),
     }),

@@ -7,7 +7,6 @@ export type StaffRule =
   | 'MaintenanceAboveInitial'
   | 'RateBackdated'
   | 'SymbolMismatch'
-  | 'UnknownBank'
   | 'UnknownTimeZone';
 
 /** Returns the options of a zod refinement whose issue names `rule`, for a form to put into words. */
