@@ -6,6 +6,6 @@ module.exports = {
   testTimeout: 120_000,
   transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [
-    'node_modules/(?!(react-native|@react-native|@react-navigation|@shopify/flash-list|lucide-react-native|firebase|@firebase|@sentry))',
+    'node_modules/(?!(react-native|@react-native|@react-navigation|@shopify/flash-list|lucide-react-native|firebase|@firebase|@sentry|@notifee))',
   ],
 };
