@@ -1,9 +1,14 @@
-import { type Account, getUserScopedId, type LedgerEntry, Refusal } from '@phusa/core';
-import type { Firestore, WriteBatch } from 'firebase-admin/firestore';
-import { writeDailyResults } from '../statements/dailyResults';
-import { getAccounts, getLedger } from '../store/collections';
+import { type Account, type LedgerEntry, Refusal } from '@phusa/core';
+import type {
+  DocumentReference,
+  DocumentSnapshot,
+  Firestore,
+  WriteBatch,
+} from 'firebase-admin/firestore';
+import { getAccounts } from '../store/collections';
 import { retryOnConflict } from '../store/retryOnConflict';
 import { createKeyedQueue } from './keyedQueue';
+import { commitAccount, decodeStoredAccount } from './storedAccount';
 
 export type AccountDecision<Result> = {
   /** The account to store, or null to commit nothing, the batch included. */
@@ -16,38 +21,45 @@ export type AccountDecision<Result> = {
 const enqueue = createKeyedQueue();
 
 /**
- * The only way to change a user's orders, positions or money.
+ * The only way for a function to change a user's orders, positions or money.
  *
  * `decide` reads what else it needs and adds its writes to `batch`. The batch
  * commits only if the account is unchanged since it was read; otherwise `decide`
  * runs again, so it must have no side effects. A throw commits nothing.
+ * `relatedRefs` are read with the account, in the same round trip and at the same instant.
  */
 export function updateAccount<Result>(
   db: Firestore,
   userId: string,
-  decide: (account: Account, batch: WriteBatch) => Promise<AccountDecision<Result>>,
+  decide: (
+    account: Account,
+    batch: WriteBatch,
+    relatedSnapshots: DocumentSnapshot[],
+  ) => Promise<AccountDecision<Result>>,
+  relatedRefs: DocumentReference[] = [],
 ): Promise<Result> {
-  const accountRef = getAccounts(db).doc(userId);
-
   async function attemptUpdate(): Promise<Result> {
-    const snapshot = await accountRef.get();
-    const storedAccount = snapshot.data();
-    if (!storedAccount) {
+    const [snapshot, ...relatedSnapshots] = await db.getAll(
+      getAccounts(db).doc(userId),
+      ...relatedRefs,
+    );
+    const stored = decodeStoredAccount(snapshot);
+    if (!stored) {
       throw new Refusal('NotFound');
     }
     const batch = db.batch();
-    const { account, ledgerEntries = [], result } = await decide(storedAccount, batch);
+    const {
+      account,
+      ledgerEntries = [],
+      result,
+    } = await decide(stored.account, batch, relatedSnapshots);
     if (account) {
-      for (const entry of ledgerEntries) {
-        batch.create(getLedger(db).doc(getUserScopedId(userId, String(entry.sequence))), entry);
-      }
-      writeDailyResults(db, batch, ledgerEntries);
-      batch.update(
-        accountRef,
-        { ...account, version: storedAccount.version + 1 },
-        { lastUpdateTime: snapshot.updateTime },
-      );
-      await batch.commit();
+      // The gateway follows only the accounts that have traded.
+      const pendingWork = account.orderWriteCount > 0 ? 'Review' : null;
+      await commitAccount(db, batch, stored, {
+        account: { ...account, pendingWork },
+        ledgerEntries,
+      });
     }
     return result;
   }

@@ -24,8 +24,18 @@ export async function readMarket(
   db: Firestore,
   symbols: Iterable<string>,
 ): Promise<MarketSnapshot> {
-  const contractRefs = [...new Set(symbols)].map(symbol => getContracts(db).doc(symbol));
-  const [boardSnapshot, ...contractSnapshots] = await db.getAll(getBoardRef(db), ...contractRefs);
+  return decodeMarket(await db.getAll(...listMarketRefs(db, symbols)));
+}
+
+export function listMarketRefs(db: Firestore, symbols: Iterable<string>): DocumentReference[] {
+  return [getBoardRef(db), ...[...new Set(symbols)].map(symbol => getContracts(db).doc(symbol))];
+}
+
+/** Takes the snapshots of `listMarketRefs`, in the same order. */
+export function decodeMarket([
+  boardSnapshot,
+  ...contractSnapshots
+]: DocumentSnapshot[]): MarketSnapshot {
   const contracts = new Map(
     contractSnapshots
       .filter(snapshot => snapshot.exists)

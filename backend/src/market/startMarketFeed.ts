@@ -1,5 +1,6 @@
 import { createCandleRecorder } from '../candles/candleRecorder';
-import { listenToContracts } from './contractListener';
+import { getContracts } from '../store/collections';
+import { listenToQuery } from '../store/listenToQuery';
 import { createMarketState } from './marketState';
 import { loadQuoteDocuments } from './quoteDocuments';
 import { createSerialTask } from './serialTask';
@@ -14,7 +15,11 @@ export async function startMarketFeed(options: MarketFeedOptions): Promise<Marke
     candles,
     documents.getSavedMarket,
   );
-  const contractListener = await listenToContracts(options.context, updateContracts);
+  const contractListener = await listenToQuery(
+    options.context,
+    getContracts(options.context.db),
+    changes => updateContracts(changes.map(change => change.doc.data())),
+  );
 
   /** A closed candle is stored before the detail that drops it, so a crash in between loses none. */
   async function writeCandlesAndDetails(): Promise<void> {

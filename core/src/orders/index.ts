@@ -12,6 +12,7 @@ export * from './execution/exchangeOrder';
 export * from './execution/firing';
 export * from './execution/reports';
 export * from './execution/review';
+export { MARKET_ORDER_TIMEOUT_MS } from './execution/waitingOrders';
 export * from './legs';
 export * from './marketState';
 export * from './preview';

@@ -8,7 +8,12 @@ import { MAX_OPEN_ORDERS, MAX_ORDER_QTY, type Order } from '../types';
 import { placeCheckedOrder } from './place';
 import type { OrderCommand } from './types';
 
-/** The orders have the ids `<id>.close1`, `<id>.close2` and so on. Repeating `id` returns them. */
+/** `index` counts the orders of one `closePosition` request from zero. */
+export function getCloseOrderId(requestId: string, index: number): string {
+  return `${requestId}.close${index + 1}`;
+}
+
+/** Repeating `id` returns the orders that it placed. */
 export function createCloseCommand({
   id,
   symbol,
@@ -17,7 +22,7 @@ export function createCloseCommand({
 }: ClosePositionRequest): OrderCommand<Order[]> {
   assertValidQty(qty, MAX_OPEN_ORDERS * MAX_ORDER_QTY);
   const parts = splitOrderQty(qty).map((partQty, index) => ({
-    id: `${id}.close${index + 1}`,
+    id: getCloseOrderId(id, index),
     qty: partQty,
   }));
   return {

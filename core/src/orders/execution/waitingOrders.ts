@@ -10,7 +10,7 @@ import {
 import { isMarketLive } from '../marketState';
 
 /** A Market order that is still unsent after this long is rejected. */
-const MARKET_ORDER_TIMEOUT_MS = 15 * SECOND_MS;
+export const MARKET_ORDER_TIMEOUT_MS = 15 * SECOND_MS;
 
 /**
  * Keeps unsent orders with no limit price from reaching the market late. A Market order is

@@ -1,0 +1,72 @@
+import { documentIdSchema, type ExchangeReport, type FillReport, getFillId } from '@phusa/core';
+import type { BackendContext } from '../context';
+import { getFills, getIncidents } from '../store/collections';
+import { isWriteConflict } from '../store/retryOnConflict';
+import type { AccountWorker } from './accounts/accountWorker';
+import type { AccountWorkers } from './accounts/accountWorkers';
+
+/**
+ * Applies `report` to its account. A fill that is neither ours nor booked becomes an incident.
+ * Once `signal` is aborted, it may resolve without having done either.
+ */
+export async function bookReport(
+  context: BackendContext,
+  workers: AccountWorkers,
+  report: ExchangeReport,
+  signal: AbortSignal,
+): Promise<void> {
+  const worker = documentIdSchema.safeParse(report.accountId).success
+    ? workers.get(report.accountId)
+    : null;
+  if (report.kind !== 'Fill') {
+    await worker?.applyReport(report);
+    return;
+  }
+  if (await bookFill(context, worker, report)) {
+    return;
+  }
+  // The claim may be one that another gateway saved after this one read the account.
+  worker?.cache.invalidate();
+  if (!(await bookFill(context, worker, report)) && !signal.aborted) {
+    await recordUnmatchedFill(context, report, worker?.cache.getLatestAccount()?.userId ?? null);
+  }
+}
+
+/** Resolves to true if the fill is booked, now or earlier. */
+async function bookFill(
+  { db }: BackendContext,
+  worker: AccountWorker | null,
+  report: FillReport,
+): Promise<boolean> {
+  return (
+    (await worker?.applyReport(report)) || (await getFills(db).doc(getFillId(report)).get()).exists
+  );
+}
+
+async function recordUnmatchedFill(
+  { db, clock, logger }: BackendContext,
+  report: FillReport,
+  userId: string | null,
+): Promise<void> {
+  const { accountId, clientOrderId, symbol, side, execution } = report;
+  const id = `UnmatchedFill_${getFillId(report)}`;
+  try {
+    await getIncidents(db)
+      .doc(id)
+      .create({
+        id,
+        kind: 'UnmatchedFill',
+        userId,
+        symbol,
+        details: { accountId, clientOrderId, side, ...execution },
+        isResolved: false,
+        createdAt: clock.now(),
+      });
+    logger.error({ incidentId: id }, 'A fill matches no order');
+  } catch (error) {
+    // A redelivered fill must not reopen its incident.
+    if (!isWriteConflict(error)) {
+      throw error;
+    }
+  }
+}
