@@ -8,7 +8,7 @@ export type MessageBody = Record<string, unknown>;
 
 export type OutgoingMessage = { type: string; body: MessageBody };
 
-const PRINTABLE_ASCII = /^[ -~]*$/;
+export const PRINTABLE_ASCII = /^[ -~]*$/;
 
 /** jspurefix writes strings as they are, so a delimiter in one would start a field of its own. */
 export function assertPrintable(body: object): void {

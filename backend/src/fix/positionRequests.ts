@@ -19,7 +19,7 @@ type OpenRequest = {
   reject: (error: unknown) => void;
 };
 
-const TIMEOUT_MS = 30 * SECOND_MS;
+const TIMEOUT_MS = 15 * SECOND_MS;
 const RESULT_CODES = { Valid: '0', NoPositions: '2' };
 const TOTAL_POSITION_TYPE = 'TOT';
 

@@ -5,9 +5,9 @@ const SOH = '\x01';
 const TAGS = {
   Account: 1, AvgPx: 6, BeginString: 8, BodyLength: 9, CheckSum: 10, ClOrdID: 11, CumQty: 14,
   ExecID: 17, LastPx: 31, LastQty: 32, MsgSeqNum: 34, MsgType: 35, OrderID: 37, OrderQty: 38,
-  OrdStatus: 39, OrigClOrdID: 41, Price: 44, RefSeqNum: 45, Side: 54, Symbol: 55, Text: 58,
-  TimeInForce: 59, TradeDate: 75, OrdRejReason: 103, ExecType: 150, LeavesQty: 151, MDReqID: 262,
-  SubscriptionRequestType: 263, NoMDEntries: 268, MDEntryType: 269, MDEntryPx: 270,
+  OrdStatus: 39, OrigClOrdID: 41, PossDupFlag: 43, Price: 44, RefSeqNum: 45, Side: 54, Symbol: 55,
+  Text: 58, TimeInForce: 59, TradeDate: 75, OrdRejReason: 103, ExecType: 150, LeavesQty: 151,
+  MDReqID: 262, SubscriptionRequestType: 263, NoMDEntries: 268, MDEntryType: 269, MDEntryPx: 270,
   MDEntrySize: 271, MDUpdateAction: 279, SecurityTradingStatus: 326, RefMsgType: 372,
   BusinessRejectReason: 380, CxlRejResponseTo: 434, AccountType: 581, NoPositions: 702,
   PosType: 703, LongQty: 704, ShortQty: 705, PosReqID: 710, ClearingBusinessDate: 715,
