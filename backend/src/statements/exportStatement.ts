@@ -1,4 +1,4 @@
-import { MAX_CSV_LINE_COUNT, Refusal } from '@phusa/core';
+import { findExportRefusal } from '@phusa/core';
 import type { Handler } from '../functions/types';
 import { readSummary } from './readSummary';
 import { formatStatementCsv } from './statementCsv';
@@ -10,8 +10,9 @@ export const exportStatement: Handler<'exportStatement'> = async (
   { delimiter, ...period },
 ) => {
   const summary = await readSummary(db, user.id, period);
-  if (summary.lineCount > MAX_CSV_LINE_COUNT) {
-    throw new Refusal('StatementTooLarge', { maxLineCount: MAX_CSV_LINE_COUNT });
+  const refusal = findExportRefusal(summary.lineCount);
+  if (refusal) {
+    throw refusal;
   }
   const lines = (await readLines(db, user.id, summary.range)).reverse();
   return {

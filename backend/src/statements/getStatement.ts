@@ -22,7 +22,7 @@ export const getStatement: Handler<'getStatement'> = async ({ db }, user, period
     readPage(db, user.id, summary.range),
     readCommodityResults(db, days),
   ]);
-  return { ...summary, days: listDailyResults(days), commodities, firstPage };
+  return { ...summary, ...firstPage, days: listDailyResults(days), commodities };
 };
 
 /** Totals all months and sizes of each commodity, most profitable first. */

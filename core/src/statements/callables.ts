@@ -1,13 +1,7 @@
 import { z } from 'zod';
 import type { CallableSpecs } from '../api/types';
+import { CSV_DELIMITERS } from './csv';
 import type { Statement, StatementPage } from './types';
-
-export const MAX_CSV_LINE_COUNT = 10_000;
-
-/** Excel splits a CSV by its region's list separator, which in Vietnam is the semicolon. */
-export const CSV_DELIMITERS = [',', ';'] as const;
-
-export type CsvDelimiter = (typeof CSV_DELIMITERS)[number];
 
 const periodSchema = z
   .object({ from: z.iso.date(), to: z.iso.date() })

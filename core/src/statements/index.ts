@@ -1,4 +1,5 @@
 export * from './callables';
+export * from './csv';
 export * from './period';
 export * from './results';
 export * from './summary';

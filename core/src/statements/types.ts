@@ -39,9 +39,9 @@ export type StatementLineKind = LedgerKind | 'Refund';
 /** Lines, newest first, and the range of the older ones if there are any. */
 export type StatementPage = { lines: StatementLine[]; nextRange: SequenceRange | null };
 
-export type Statement = StatementSummary & {
+/** A period's totals and results, with its first page of lines. */
+export type Statement = StatementSummary & StatementPage & {
   /** Only the days with a trade, oldest first. */
   days: DailyResult[];
   commodities: CommodityResult[];
-  firstPage: StatementPage;
 };

@@ -10,7 +10,7 @@ export const en: Record<TransferRefusalCode, string> = {
     'For your safety, this new bank account can receive money from {{usableAt, timestamp}}.',
   NotCancellable: 'We have already started to pay this withdrawal, so it cannot be cancelled.',
   StatementTooLarge:
-    'One file holds up to {{maxLineCount}} lines and this period has more. Choose a shorter period.',
+    'This period has more entries than one file can hold. Choose a shorter period.',
 };
 
 export const vi: typeof en = {
@@ -23,5 +23,5 @@ export const vi: typeof en = {
     'Để bảo vệ bạn, tài khoản mới liên kết này chỉ nhận tiền từ {{usableAt, timestamp}}.',
   NotCancellable: 'Yêu cầu rút tiền này đã được xử lý nên không thể hủy.',
   StatementTooLarge:
-    'Mỗi tệp chứa tối đa {{maxLineCount}} dòng, kỳ này có nhiều hơn. Hãy chọn kỳ ngắn hơn.',
+    'Kỳ này có nhiều dòng hơn giới hạn của một tệp. Hãy chọn kỳ ngắn hơn.',
 };
