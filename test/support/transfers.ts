@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { listBankLinks } from '@phusa/backend/bankLinks/bankAccounts';
-import { getAccounts } from '@phusa/backend/store/collections';
+import { getAccounts, getAudit } from '@phusa/backend/store/collections';
+import { getBankTransactions } from '@phusa/backend/transfers/collections';
 import { formatHolderName } from '@phusa/core';
 import { createBankReference } from '../../dev/bank/feedClient';
 import { getContext, runCommand } from './stack';
@@ -38,4 +39,14 @@ export async function payWithdrawal(staff, id) {
 
 export async function readBalance(user) {
   return (await getAccounts(getContext().db).doc(user.id).get()).get('balanceVnd');
+}
+
+export async function readBankTransaction(id) {
+  return (await getBankTransactions(getContext().db).doc(id).get()).data();
+}
+
+/** Lists the names of the staff functions that acted on the document at `path`. */
+export async function listAuditedActions(path) {
+  const entries = await getAudit(getContext().db).where('target', '==', path).get();
+  return entries.docs.map(entry => entry.get('action'));
 }

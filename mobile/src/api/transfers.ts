@@ -14,8 +14,8 @@ import { useUser } from '../store/session';
 import { useStream } from '../store/useStream';
 import { useApiClient } from './client';
 import { defineQueryStream } from './streams';
-import { useLivePagedQuery } from './useLivePagedQuery';
-import type { PagedQuery } from './usePagedQuery';
+import { useInvalidateOnChange } from './useInvalidateOnChange';
+import { type PagedQuery, usePagedQuery } from './usePagedQuery';
 
 export type TransferFilter = TransferKind | 'All';
 
@@ -53,11 +53,8 @@ export function useLatestTransfers(kind: TransferKind): Transfer[] {
 /** Every change to a transfer increments the account's version, which reloads the pages. */
 export function useTransferPages(filter: TransferFilter): PagedQuery<Transfer> {
   const userId = useUser().id;
-  return useLivePagedQuery(
-    `transfers:${filter}`,
-    db => buildTransfersQuery(db, userId, filter),
-    useAccount().data?.version,
-  );
+  useInvalidateOnChange('transfers', useAccount().data?.version);
+  return usePagedQuery(['transfers', filter], db => buildTransfersQuery(db, userId, filter));
 }
 
 function buildTransfersQuery(db: Firestore, userId: string, filter: TransferFilter): Query {

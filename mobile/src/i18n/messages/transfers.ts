@@ -81,6 +81,7 @@ export const en = {
       action: 'Link a bank account',
     },
     confirmTitle: 'Confirm withdrawal',
+    summary: '{{words}}\nto {{destination}}',
     checking:
       'We are checking whether this withdrawal went through. Entering the code again cannot withdraw twice.',
   },
@@ -177,6 +178,7 @@ export const vi: typeof en = {
       action: 'Liên kết ngân hàng',
     },
     confirmTitle: 'Xác nhận rút tiền',
+    summary: '{{words}}\nvề {{destination}}',
     checking:
       'Phusa đang kiểm tra yêu cầu này đã được ghi nhận chưa. Nhập lại mã sẽ không rút tiền hai lần.',
   },
