@@ -2,7 +2,12 @@
 <html lang="en">
   <head>
     <meta charset="utf-8" />
-    <title>Phusa back office</title>
+    <meta name="viewport" content="width=device-width, initial-scale=1" />
+    <title>Phusa</title>
+    <link rel="icon" href="data:," />
   </head>
-  <body></body>
+  <body>
+    <div id="root"></div>
+    <script type="module" src="./main.tsx"></script>
+  </body>
 </html>
