@@ -119,8 +119,8 @@ export const vi: typeof en = {
     closeBy: 'Hạn tất toán: mua, bán',
     margins: 'Ký quỹ: ban đầu, duy trì',
     fee: 'Phí mỗi lot',
-    statuses: { Open: 'Đang mở', Halted: 'Tạm dừng', Closed: 'Đã đóng' },
-    statusActions: { Open: 'Mở lại', Halted: 'Tạm dừng', Closed: 'Đóng' },
+    statuses: { Open: 'Đang mở', Halted: 'Tạm ngừng', Closed: 'Đã đóng' },
+    statusActions: { Open: 'Mở lại', Halted: 'Tạm ngừng', Closed: 'Đóng' },
     statusHints: {
       Open: 'Khách hàng có thể giao dịch lại ngay và các lệnh điều kiện có thể kích hoạt.',
       Halted:

@@ -184,7 +184,7 @@ export const vi: typeof en = {
     hint: 'Dành cho nhân viên Phusa. Mã OTP sẽ được gửi qua SMS.',
     sendCode: 'Gửi mã',
     codeSent: 'Nhập mã 6 số vừa gửi tới {{phone}}.',
-    code: 'Mã xác thực',
+    code: 'Mã OTP',
     codeResent: 'Đã gửi mã mới.',
     changePhone: 'Đổi số',
     resendCode: 'Gửi lại mã',

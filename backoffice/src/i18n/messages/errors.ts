@@ -23,6 +23,7 @@ export const en = {
       'A Buy needs its stop below the entry and its target above. A Sell needs the opposite.',
     SelfApproval: 'You cannot act on your own account or money. Ask a colleague.',
     AlreadyHandled: 'This has already been done, perhaps by a colleague. Check the list.',
+    AlreadyExists: 'This already exists, so nothing was saved. Edit the existing one instead.',
     StaleEdit:
       'This was changed after you opened it, so nothing was saved. Open it again to start from the latest values.',
     UnknownPhone: 'Nobody has signed in with this number yet. Ask its owner to sign in once.',
@@ -117,6 +118,7 @@ export const vi: typeof en = {
       'Lệnh Mua cần giá cắt lỗ thấp hơn và mục tiêu cao hơn giá vào lệnh. Lệnh Bán thì ngược lại.',
     SelfApproval: 'Bạn không thể tự xử lý tài khoản hay tiền của mình. Hãy nhờ đồng nghiệp.',
     AlreadyHandled: 'Việc này đã được thực hiện, có thể bởi đồng nghiệp. Hãy xem lại danh sách.',
+    AlreadyExists: 'Mục này đã tồn tại nên chưa có gì được lưu. Hãy sửa mục hiện có.',
     StaleEdit:
       'Dữ liệu đã thay đổi sau khi bạn mở nên chưa có gì được lưu. Hãy mở lại để sửa trên số liệu mới nhất.',
     UnknownPhone: 'Số này chưa từng đăng nhập. Hãy nhờ chủ số đăng nhập một lần.',

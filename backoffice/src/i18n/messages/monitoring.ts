@@ -123,7 +123,7 @@ export const vi: typeof en = {
   figures: {
     equityVnd: 'Tài sản ròng',
     balanceVnd: 'Số dư',
-    usedMarginVnd: 'Ký quỹ đã dùng',
+    usedMarginVnd: 'Ký quỹ đang dùng',
     freeMarginVnd: 'Ký quỹ khả dụng',
     maintenanceMarginVnd: 'Ký quỹ duy trì',
     marginRatio: 'Tỷ lệ ký quỹ',

@@ -1,0 +1,84 @@
+import AxeBuilder from '@axe-core/playwright';
+import { getLocalUrl } from '../../../dev/stack/addresses';
+import { getPorts } from '../../support/stack';
+import { createTestUser } from '../../support/users';
+import { test as appTest, expect } from './fixtures';
+import { enterOtp, getPhoneField } from './signIn';
+
+/** Adds `backoffice`, a desktop page on the console, beside the app's `page`. */
+export const test = appTest.extend({
+  backoffice: async ({ browser }, provide) => {
+    const context = await browser.newContext({
+      baseURL: getLocalUrl(getPorts().backoffice),
+      viewport: { width: 1366, height: 860 },
+      isMobile: false,
+      hasTouch: false,
+      // The console must show Vietnam time wherever it is opened.
+      timezoneId: 'America/Chicago',
+    });
+    const page = await context.newPage();
+    await provide(page);
+    expect(await page.pageErrors()).toEqual([]);
+    await context.close();
+  },
+});
+
+export { expect };
+
+export async function requestStaffCode(backoffice, phone) {
+  await backoffice.goto('/');
+  await getPhoneField(backoffice).fill(phone);
+  await backoffice.getByRole('button', { name: 'Send code' }).click();
+}
+
+/** Signs in as a new user with `roles`, and returns that user. */
+export async function signInStaff(backoffice, roles) {
+  const staff = await createTestUser({ roles, kycState: 'None' });
+  await requestStaffCode(backoffice, staff.phone);
+  await enterOtp(backoffice, staff.phone);
+  await backoffice.getByRole('button', { name: 'Sign in' }).click();
+  await expect(backoffice.getByRole('button', { name: 'Sign out' })).toBeVisible();
+  return staff;
+}
+
+export async function expectLoaded(backoffice) {
+  await expect(backoffice.getByRole('progressbar')).toHaveCount(0);
+  await expect(backoffice.getByText('This did not load')).toHaveCount(0);
+}
+
+export async function openSection(backoffice, name) {
+  await backoffice.getByRole('navigation').getByRole('link', { name }).click();
+  await expect(backoffice.getByRole('heading', { level: 1 })).toHaveText(name);
+  await expectLoaded(backoffice);
+}
+
+export function getRow(scope, text) {
+  return scope.getByRole('row').filter({ hasText: text });
+}
+
+export function clickButton(scope, name) {
+  return scope.getByRole('button', { name, exact: true }).click();
+}
+
+export async function fillDialog(backoffice, valuesByLabel) {
+  for (const [label, value] of Object.entries(valuesByLabel)) {
+    await backoffice.getByRole('dialog').getByLabel(label, { exact: true }).fill(value);
+  }
+}
+
+/** Fills and submits the open dialog, and waits until it has saved. */
+export async function submitDialog(backoffice, submitLabel, valuesByLabel = {}) {
+  await fillDialog(backoffice, valuesByLabel);
+  await clickButton(backoffice.getByRole('dialog'), submitLabel);
+  await expect(backoffice.getByRole('dialog')).toBeHidden();
+}
+
+export async function listSeriousViolations(backoffice) {
+  const { violations } = await new AxeBuilder({ page: backoffice })
+    .options({ resultTypes: ['violations'] })
+    .setLegacyMode()
+    .analyze();
+  return violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .map(({ id, nodes }) => `${id}: ${nodes[0].html}`);
+}
