@@ -1,4 +1,4 @@
-// Runs a stack with still prices and no saved data: forked by a test run, or
+// Runs a stack with no saved data: forked by a test run, or
 // started with `npm run test:stack` so that several runs can share it.
 import { rmSync } from 'node:fs';
 import { parseArgs } from 'node:util';
@@ -10,6 +10,7 @@ const { values } = parseArgs({
   options: {
     functions: { type: 'string', default: 'serial' },
     web: { type: 'string', default: 'live' },
+    prices: { type: 'string', default: 'still' },
   },
 });
 const ports = await findFreePorts();
@@ -21,7 +22,7 @@ await runStack({
   webMode: values.web,
   dataDirectory,
   isPersistent: false,
-  isSelfDriven: false,
+  isSelfDriven: values.prices === 'moving',
   hasRealHours: false,
 });
 process.on('exit', () => rmSync(dataDirectory, { recursive: true, force: true }));

@@ -8,16 +8,24 @@ import { saveIndexUsage } from '../indexes/indexUsage';
  * Starts a stack and sets PHUSA_TEST_PORT, unless that already names a running one.
  * Returns the function that stops what was started.
  */
-export async function startTestStack({ functions = 'serial', web = 'none' } = {}) {
+export async function startTestStack({
+  functions = 'serial',
+  web = 'none',
+  prices = 'still',
+} = {}) {
   if (process.env.PHUSA_TEST_PORT) {
     return async () => {};
   }
   const entryPath = fileURLToPath(new URL('stackMain.ts', import.meta.url));
-  const child = fork(entryPath, [`--functions=${functions}`, `--web=${web}`], {
-    execArgv: ['--import', 'tsx'],
-    // Vitest sets NODE_ENV to "test", which would make Vite build React's development code.
-    env: { ...process.env, NODE_ENV: undefined },
-  });
+  const child = fork(
+    entryPath,
+    [`--functions=${functions}`, `--web=${web}`, `--prices=${prices}`],
+    {
+      execArgv: ['--import', 'tsx'],
+      // Vitest sets NODE_ENV to "test", which would make Vite build React's development code.
+      env: { ...process.env, NODE_ENV: undefined },
+    },
+  );
   const exit = once(child, 'exit');
   const failure = exit.then(([exitCode]) => {
     throw new Error(`The test stack exited with code ${exitCode} before it was ready`);

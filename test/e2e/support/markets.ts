@@ -1,4 +1,13 @@
+import { type Contract, formatSymbol } from '@phusa/core';
 import { expect, type Page } from '@playwright/test';
+import { listTestContract } from '../../support/market';
+
+/** Lists March 2100 of the product of a test `contract`. */
+export function listNextMonth({ productCode, commodity }: Contract) {
+  const deliveryMonth = '2100-03';
+  const symbol = formatSymbol(productCode, deliveryMonth);
+  return listTestContract({ symbol, productCode, commodity, deliveryMonth, expiry: '2100-03-15' });
+}
 
 export function getSearchField(page: Page) {
   return page.getByRole('textbox', { name: /Search by name or symbol|Tìm theo tên hoặc mã/ });

@@ -17,14 +17,16 @@ export default function BudgetSheet({ budgetVnd, onApply, onClose }: Props): Rea
   const { formatNumber } = useFormatters();
   const freeMarginVnd = useLiveValuation()?.freeMarginVnd;
   const initialVnd = budgetVnd ?? freeMarginVnd ?? 0;
-  const { control, setError } = useForm({
-    defaultValues: { amount: initialVnd > 0 ? formatNumber(initialVnd) : '' },
+  const { control, setError } = useForm<{ amount: string | null }>({
+    defaultValues: { amount: null },
     mode: 'onChange',
   });
   const { field, fieldState } = useController({ control, name: 'amount' });
+  // The account may load after the sheet opens, so the field follows it until the user types.
+  const amount = field.value ?? (initialVnd > 0 ? formatNumber(initialVnd) : '');
 
   function applyBudget(): void {
-    const { amountVnd, problem } = parseVndAmount(field.value);
+    const { amountVnd, problem } = parseVndAmount(amount);
     if (amountVnd !== null) {
       onApply(amountVnd);
       onClose();
@@ -42,7 +44,7 @@ export default function BudgetSheet({ budgetVnd, onApply, onClose }: Props): Rea
       <AppText tone="secondary">{t('explanation')}</AppText>
       <AmountField
         label={t('amount')}
-        value={field.value}
+        value={amount}
         onChange={field.onChange}
         error={fieldState.error?.message}
       />
