@@ -11,6 +11,9 @@ const SANITIZE_OPTIONS: sanitizeHtml.IOptions = {
   allowedSchemes: ['http', 'https'],
   allowProtocolRelative: false,
   transformTags: { div: 'p' },
+  // A body has no base address, so a relative link would be dead. Its text stays.
+  exclusiveFilter: ({ tag, attribs }) =>
+    tag === 'a' && !/^https?:/.test(attribs.href) ? 'excludeTag' : false,
 };
 
 export function sanitizeBody(html: string): string {

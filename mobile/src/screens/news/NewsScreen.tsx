@@ -25,13 +25,14 @@ export default function NewsScreen({ navigation }: TabScreenProps<'News'>): Reac
   const [category, setCategory] = useState<NewsCategory>('Macro');
   const pages = useNewsPages(category);
   const newestItems = useStream(getNewestItemStream(category)).data;
+  const isOutdated = newestItems && pages.data && newestItems[0]?.id !== pages.data[0]?.id;
   const { refetch } = pages;
 
   useEffect(() => {
-    if (newestItems) {
-      void refetch({ cancelRefetch: false });
+    if (isOutdated) {
+      void refetch();
     }
-  }, [newestItems, refetch]);
+  }, [isOutdated, newestItems, refetch]);
 
   const openCalendar = (): void => navigation.navigate('Calendar');
   const header = (
@@ -67,6 +68,8 @@ export default function NewsScreen({ navigation }: TabScreenProps<'News'>): Reac
           )
         }
         ListFooterComponent={<PageFooter pages={pages} />}
+        refreshing={false}
+        onRefresh={refetch}
         onEndReached={() => loadNextPage(pages)}
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.content}
