@@ -5,6 +5,7 @@ import type { FunctionsContext } from '../context';
 import type { Handler } from '../functions/types';
 import { deleteKycDocuments, releaseIdNumber } from '../kyc/documents';
 import { getStaff, getUsers } from '../store/collections';
+import { getTransfers } from '../transfers/collections';
 
 /** Collections, keyed by a `userId` field, that no record-keeping duty covers. */
 const ERASED_COLLECTIONS = ['watchlist', 'alerts', 'inbox', 'bankLinks'];
@@ -33,8 +34,7 @@ export const closeAccount: Handler<'closeAccount'> = async (context, { id: userI
 };
 
 async function hasPendingWithdrawal(db: Firestore, userId: string): Promise<boolean> {
-  const withdrawals = await db
-    .collection('transfers')
+  const withdrawals = await getTransfers(db)
     .where('userId', '==', userId)
     .where('kind', '==', 'Withdraw')
     .where('status', 'in', ['Requested', 'Processing'])

@@ -3,7 +3,8 @@ import { addBankLink, removeBankLink, requestBankLinkOtp } from '../bankLinks/ma
 import { getBankLinkAccount, rejectBankLink, verifyBankLink } from '../bankLinks/review';
 import type { Endpoint, Handlers } from '../functions/types';
 import { saveProfile, submitApplication, uploadKycPhoto } from '../kyc/application';
-import { createKycPageUrl } from '../kyc/pageToken';
+import { kycPage } from '../kyc/page/endpoint';
+import { createKycPageUrl } from '../kyc/page/token';
 import { approveKyc, getKycDocuments, rejectKyc } from '../kyc/review';
 import { closeAccount } from './closeAccount';
 import { checkSession, signOutAllDevices } from './sessions';
@@ -30,4 +31,4 @@ export const identityHandlers: Handlers<typeof identityCallables> = {
   rejectBankLink,
 };
 
-export const identityEndpoints: Record<string, Endpoint> = {};
+export const identityEndpoints: Record<string, Endpoint> = { kycPage };

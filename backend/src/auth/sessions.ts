@@ -14,5 +14,8 @@ export const signOutAllDevices: Handler<'signOutAllDevices'> = async ({ db, auth
  */
 export const checkSession: Handler<'checkSession'> = async ({ db }, _caller, request) => {
   const user = (await getUsers(db).doc(request.userId).get()).data();
-  return { isRevoked: user?.sessionVersion !== request.sessionVersion };
+  if (user?.closedAt) {
+    return { status: 'accountClosed' };
+  }
+  return { status: user?.sessionVersion === request.sessionVersion ? 'valid' : 'revoked' };
 };

@@ -24,11 +24,11 @@ const MAJOR_BANK_CODES = [
   '970403',
 ];
 
-/** MoMo has a BIN but is an e-wallet, not a bank. */
-const E_WALLET_CODES = ['971025'];
+/** MoMo is an e-wallet, not a bank. DongA Bank shares its BIN with its new name, Vikki Bank. */
+const EXCLUDED_ABBREVIATIONS = ['MOMO', 'DONGABANK'];
 
 export const BANKS: Bank[] = Banks.filter(
-  bank => bank.bin && !bank.deprecated && !E_WALLET_CODES.includes(bank.bin),
+  bank => bank.bin && !bank.deprecated && !EXCLUDED_ABBREVIATIONS.includes(bank.code),
 )
   .map(({ bin, shortName, name, code }) => ({ code: bin, shortName, name, abbreviation: code }))
   .sort((left, right) => getBankRank(left) - getBankRank(right));

@@ -35,6 +35,8 @@ export type IdentityRefusalCode =
   | 'HasPendingWithdrawal'
   | ClosureBlocker;
 
+export type SessionStatus = 'valid' | 'revoked' | 'accountClosed';
+
 /** Each photo as a `data:image/jpeg` URI. */
 export type KycPhotos = Record<KycPhotoKind, string>;
 
@@ -66,7 +68,7 @@ export const identityCallables = {
   checkSession: {
     access: 'public',
     request: z.object({ userId: documentIdSchema, sessionVersion: z.number() }),
-    response: z.custom<{ isRevoked: boolean }>(),
+    response: z.custom<{ status: SessionStatus }>(),
   },
   signOutAllDevices: { access: 'client', request: z.object({}), response: z.void() },
   closeAccount: { access: 'client', request: z.object({}), response: z.void() },

@@ -1,5 +1,6 @@
 import { isExists } from 'date-fns/isExists';
-import { type EpochMs, HOUR_MS, type IsoDate } from '../units';
+import { getVietnamDate } from '../statements/period';
+import type { EpochMs, IsoDate } from '../units';
 
 export type IdDetails = { idNumber: string; birthDate: IsoDate };
 
@@ -8,7 +9,6 @@ export type IdDetailsProblem =
 
 const MINIMUM_AGE_YEARS = 18;
 const EARLIEST_BIRTH_YEAR = 1900;
-const VIETNAM_UTC_OFFSET_MS = 7 * HOUR_MS;
 
 /** Validates a citizen ID number and a birth date as the applicant typed them. */
 export function parseIdDetails(
@@ -19,7 +19,7 @@ export function parseIdDetails(
   if (!/^\d{12}$/.test(idNumber)) {
     return { problem: 'InvalidIdNumber' };
   }
-  const today = new Date(now + VIETNAM_UTC_OFFSET_MS).toISOString().slice(0, 10);
+  const today = getVietnamDate(now);
   const birthDate = parseBirthDate(input.birthDate.trim());
   if (!birthDate || birthDate > today) {
     return { problem: 'InvalidBirthDate' };

@@ -1,4 +1,4 @@
-import type { User, UserPreferences } from '@phusa/core';
+import type { SessionStatus, User, UserPreferences } from '@phusa/core';
 import { deleteApp } from 'firebase/app';
 import { onIdTokenChanged, signInWithCustomToken } from 'firebase/auth';
 import { doc, updateDoc } from 'firebase/firestore';
@@ -25,7 +25,7 @@ export type Connection = {
   getTokens: () => string;
   /** Returns the function that stops watching. */
   watchSession: (userId: string, listener: SessionListener) => () => void;
-  isSessionRevoked: (user: User) => Promise<boolean>;
+  getSessionStatus: (user: User) => Promise<SessionStatus>;
   savePreferences: (userId: string, preferences: Partial<UserPreferences>) => Promise<void>;
   close: () => void;
 };
@@ -67,8 +67,8 @@ export function openConnection(
     async signIn(customToken) {
       await signInWithCustomToken(firebase.auth, customToken);
     },
-    isSessionRevoked: async ({ id, sessionVersion }) =>
-      (await callFunction('checkSession', { userId: id, sessionVersion })).isRevoked,
+    getSessionStatus: async ({ id, sessionVersion }) =>
+      (await callFunction('checkSession', { userId: id, sessionVersion })).status,
     savePreferences: (userId, preferences) =>
       updateDoc(doc(firebase.db, 'users', userId), preferences),
     close() {

@@ -18,7 +18,7 @@ const INITIAL_STATE: SessionState = {
 };
 
 export function createSessionController(
-  { secureStorage, crashReporter }: Pick<Device, 'secureStorage' | 'crashReporter'>,
+  { secureStorage, fileSharing, crashReporter }: Device,
   connect: (savedTokens: string | null) => Connection,
 ): SessionController {
   const { reportError } = crashReporter;
@@ -112,12 +112,12 @@ export function createSessionController(
   async function handleAccessLoss(): Promise<void> {
     stopWatchingSession();
     const { connection, user } = requireSession();
-    const isRevoked = await connection.isSessionRevoked(user).catch(() => false);
+    const status = await connection.getSessionStatus(user).catch(() => null);
     if (state.getValue().connection !== connection) {
       return;
     }
-    if (isRevoked) {
-      await signOut('revoked');
+    if (status === 'revoked' || status === 'accountClosed') {
+      await signOut(status);
     } else {
       stopWatchingSession();
       updateState({ phase: 'locked', connection: null, hasRestoreFailed: true });
@@ -133,7 +133,7 @@ export function createSessionController(
     state.setValue({ ...INITIAL_STATE, lastSignOut: reason ? { reason, phone } : null });
     try {
       await storage.erase().finally(() => connection?.close());
-      await clearSnapshots();
+      await Promise.all([clearSnapshots(), fileSharing.deleteSharedFiles()]);
       updateState({ phase: 'signedOut', connection: state.getValue().connection ?? connect(null) });
     } catch (error) {
       reportStorageFailure(error);

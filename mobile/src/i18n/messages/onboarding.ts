@@ -78,6 +78,7 @@ export const en = {
     reason:
       'We must verify who you are before you trade, with photos of your ID card and your face. They are not saved on this phone.',
     denied: 'Camera access is turned off. Allow it in Settings, then come back here.',
+    open: 'Open camera',
     openSettings: 'Open Settings',
   },
   idDetails: {
@@ -210,6 +211,7 @@ export const vi: typeof en = {
     reason:
       'Trước khi bạn giao dịch, Phusa phải xác minh danh tính bằng ảnh căn cước và ảnh chân dung. Ảnh không được lưu trên máy này.',
     denied: 'Quyền dùng máy ảnh đang tắt. Hãy bật trong Cài đặt rồi quay lại đây.',
+    open: 'Mở máy ảnh',
     openSettings: 'Mở Cài đặt',
   },
   idDetails: {

@@ -1,3 +1,4 @@
 import type { AreaRoutes } from '../../navigation/types';
+import OnboardingScreen from './OnboardingScreen';
 
-export const onboardingRoutes = {} satisfies AreaRoutes;
+export const onboardingRoutes = { Onboarding: OnboardingScreen } satisfies AreaRoutes;

@@ -1,8 +1,8 @@
 import { type EpochMs, getOnboardingStep, MINUTE_MS, Refusal, type User } from '@phusa/core';
-import { createKeyedHash, isSameHash } from '../auth/keyedHash';
-import type { FunctionsContext } from '../context';
-import type { Handler } from '../functions/types';
-import { getUsers } from '../store/collections';
+import { createKeyedHash, isSameHash } from '../../auth/keyedHash';
+import type { FunctionsContext } from '../../context';
+import type { Handler } from '../../functions/types';
+import { getUsers } from '../../store/collections';
 
 export const PAGE_TOKEN_LIFETIME_MS = 10 * MINUTE_MS;
 

@@ -1,3 +1,0 @@
-import type { Camera } from '@phusa/mobile/src/device/camera';
-
-export const camera: Camera = {};

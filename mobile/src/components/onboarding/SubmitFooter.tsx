@@ -1,0 +1,19 @@
+import type { ReactElement } from 'react';
+import Button from '../common/Button';
+import ErrorNotice from '../common/ErrorNotice';
+
+type Props = {
+  label: string;
+  mutation: { error: unknown; isPending: boolean };
+  onPress: () => void;
+};
+
+/** A form's submit button, with the failure of its last submission above it. */
+export default function SubmitFooter({ label, mutation, onPress }: Props): ReactElement {
+  return (
+    <>
+      <ErrorNotice error={mutation.error} />
+      <Button label={label} isBusy={mutation.isPending} onPress={onPress} />
+    </>
+  );
+}

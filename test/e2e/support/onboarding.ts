@@ -1,0 +1,81 @@
+import { expect } from '@playwright/test';
+import { BIRTH_DATE_TEXT, createIdNumber, readUser } from '../../support/applicants';
+import { getContext } from '../../support/stack';
+import { createPhoneNumber } from '../../support/users';
+import { createPin, enterOtp, getPhoneField } from './signIn';
+
+export const PHOTO_TITLES = ['Front of your ID card', 'Back of your ID card', 'Your selfie'];
+
+function tapButton(page, name) {
+  return page.getByRole('button', { name, exact: true }).tap();
+}
+
+export async function acceptConsents(page) {
+  await page.getByRole('checkbox', { name: /processes my personal data/ }).tap();
+  await page.getByRole('checkbox', { name: /lose more than I deposit/ }).tap();
+  await tapButton(page, 'Continue');
+}
+
+/** Step 1 for a new number, in English, from Welcome to the camera. Returns the stored user. */
+export async function register(page, { phone = createPhoneNumber(), fullName = 'Nguyễn Văn An' } = {}) {
+  await page.goto('/');
+  await tapButton(page, 'Register');
+  await page.getByRole('textbox', { name: 'Full name' }).fill(fullName);
+  await page.getByRole('textbox', { name: 'Email' }).fill('applicant@example.com');
+  await getPhoneField(page).fill(phone);
+  await acceptConsents(page);
+  await enterOtp(page, phone);
+  await createPin(page);
+  await expect(page.getByText('Step 2 of 3')).toBeVisible();
+  return readUser({ id: (await getContext().auth.getUserByPhoneNumber(phone)).uid });
+}
+
+export async function takePhoto(page, title) {
+  await expect(page.getByRole('heading', { name: title })).toBeVisible();
+  await tapButton(page, 'Take photo');
+  await tapButton(page, 'Use this photo');
+}
+
+/** Grants the camera permission and takes the three photos. */
+export async function takePhotos(page) {
+  await tapButton(page, 'Open camera');
+  for (const title of PHOTO_TITLES) {
+    await takePhoto(page, title);
+  }
+}
+
+export function getKycPage(page) {
+  return page.getByTitle('Identity verification').contentFrame();
+}
+
+export async function confirmIdDetails(page, idNumber = createIdNumber(), birthDate = BIRTH_DATE_TEXT) {
+  const kycPage = getKycPage(page);
+  await kycPage.getByLabel('ID number').fill(idNumber);
+  await kycPage.getByLabel('Date of birth').fill(birthDate);
+  await tapButton(kycPage, 'Confirm details');
+}
+
+export async function fillBankAccount(page, accountNumber = '1900 1234 5678 90') {
+  await tapButton(page, 'Bank: Choose a bank');
+  await page.getByRole('textbox', { name: 'Search banks' }).fill('ky thuong');
+  await page.getByRole('button', { name: /^Techcombank/ }).tap();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await page.getByRole('textbox', { name: 'Account number' }).fill(accountNumber);
+}
+
+/** Step 3. Ends on the Account tab. */
+export async function submitApplication(page) {
+  await fillBankAccount(page);
+  await tapButton(page, 'Submit for review');
+  await tapButton(page, 'Done');
+  await expect(page.getByText('Pending review', { exact: true })).toBeVisible();
+}
+
+/** All three steps, ending on the Account tab. Returns the stored user, who is Pending. */
+export async function openAccount(page, applicant = {}) {
+  const user = await register(page, applicant);
+  await takePhotos(page);
+  await confirmIdDetails(page);
+  await submitApplication(page);
+  return readUser(user);
+}
