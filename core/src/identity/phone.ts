@@ -5,7 +5,8 @@ const MOBILE_NUMBER_PATTERN = /^\+84([35789]\d{2})(\d{3})(\d{3})$/;
 
 /** Returns the E.164 form of any spelling of a Vietnamese mobile number, or null for anything else. */
 export function normalizePhone(text: string): string | null {
-  const compactText = text.replace(/[\s().-]/g, '');
+  // A number copied from the iOS address book is wrapped in invisible direction marks.
+  const compactText = text.replace(/[\s().\u202a-\u202e-]/g, '');
   const parsed = parsePhoneNumberFromString(compactText, { defaultCountry: 'VN', extract: false });
   return parsed && MOBILE_NUMBER_PATTERN.test(parsed.number) ? parsed.number : null;
 }

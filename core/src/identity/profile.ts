@@ -1,15 +1,17 @@
 import { z } from 'zod';
+import { foldText } from '../text';
 
 /** Increment when the wording of the data consent or the risk disclosure changes. */
 export const CONSENT_VERSION = 1;
 
-/** Two or more words of Latin letters, Vietnamese ones included. Names such as H'Hen have an apostrophe. */
-const FULL_NAME_PATTERN = /^[A-Za-zÀ-ÖØ-öø-ɏḀ-ỹ'’-]+( [A-Za-zÀ-ÖØ-öø-ɏḀ-ỹ'’-]+)+$/;
+/** Two or more words, after folding. Names such as H'Hen have an apostrophe. */
+const FULL_NAME_PATTERN = /^[a-z][a-z'’-]*( [a-z][a-z'’-]*)+$/;
+const MAX_NAME_LENGTH = 80;
 
 const fullNameSchema = z
   .string()
   .transform(text => text.normalize('NFC').replace(/\s+/g, ' ').trim())
-  .pipe(z.string().max(80, 'InvalidFullName').regex(FULL_NAME_PATTERN, 'InvalidFullName'));
+  .refine(name => name.length <= MAX_NAME_LENGTH && FULL_NAME_PATTERN.test(foldText(name)), 'InvalidFullName');
 
 const emailSchema = z
   .string()

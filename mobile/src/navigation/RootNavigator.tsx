@@ -1,4 +1,4 @@
-import { NavigationContainer } from '@react-navigation/native';
+import { type InitialState, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { type ComponentType, memo, type ReactElement } from 'react';
 import InboxNotifier from '../components/inbox/InboxNotifier';
@@ -9,6 +9,7 @@ import { newsRoutes } from '../screens/news/routes';
 import { onboardingRoutes } from '../screens/onboarding/routes';
 import { securityRoutes } from '../screens/security/routes';
 import { tradeRoutes } from '../screens/trade/routes';
+import { useSession } from '../store/session';
 import { navigationTheme } from './navigationTheme';
 import { renderScreenLayout } from './ScreenVisibility';
 import TabNavigator from './TabNavigator';
@@ -27,9 +28,15 @@ const ROUTES: AreaRoutes = {
   ...tradeRoutes,
 };
 
+/** Leaving onboarding then lands on Account, which offers to resume it. */
+const ONBOARDING_STATE: InitialState = {
+  routes: [{ name: 'Tabs', params: { screen: 'Account' } }, { name: 'Onboarding' }],
+};
+
 function RootNavigator(): ReactElement {
+  const initialState = useSession().opensOnboarding ? ONBOARDING_STATE : undefined;
   return (
-    <NavigationContainer theme={navigationTheme} documentTitle={{ enabled: false }}>
+    <NavigationContainer initialState={initialState} theme={navigationTheme} documentTitle={{ enabled: false }}>
       <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={renderScreenLayout}>
         {Object.entries(ROUTES).map(([name, component]) => (
           <Stack.Screen

@@ -5,11 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { useCallable } from '../../api/useCallable';
 import PhoneField from '../../components/auth/PhoneField';
 import AppText from '../../components/common/AppText';
-import Button from '../../components/common/Button';
-import ErrorNotice from '../../components/common/ErrorNotice';
 import Screen from '../../components/common/Screen';
 import ProfileFields, { EMPTY_PROFILE } from '../../components/onboarding/ProfileFields';
 import StepHeader from '../../components/onboarding/StepHeader';
+import SubmitFooter from '../../components/onboarding/SubmitFooter';
 import { useDraftForm } from '../../components/onboarding/useDraftForm';
 import { useFormatters } from '../../i18n/useFormatters';
 import type { AuthScreenProps } from '../../navigation/authRoutes';
@@ -35,15 +34,8 @@ export default function RegisterScreen({
     ),
   );
 
-  const footer = (
-    <>
-      <ErrorNotice error={requestOtp.error} />
-      <Button label={t('common:continue')} isBusy={requestOtp.isPending} onPress={submit} />
-    </>
-  );
-
   return (
-    <Screen header={<StepHeader stage="profile" onBack={navigation.goBack} />} footer={footer}>
+    <Screen header={<StepHeader stage="profile" onBack={navigation.goBack} />} footer={<SubmitFooter label={t('common:continue')} mutation={requestOtp} onPress={submit} />}>
       <AppText tone="secondary">{t('profile.intro')}</AppText>
       <FormProvider {...form}>
         <PhoneField onSubmitEditing={() => form.setFocus('fullName')} />
