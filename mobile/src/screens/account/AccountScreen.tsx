@@ -10,6 +10,7 @@ import PendingState from '../../components/common/PendingState';
 import Screen from '../../components/common/Screen';
 import ScreenHeader from '../../components/common/ScreenHeader';
 import InboxButton from '../../components/inbox/InboxButton';
+import OnboardingCard from '../../components/onboarding/OnboardingCard';
 import MarginCallBanner from '../../components/trade/MarginCallBanner';
 import { useAccount } from '../../store/portfolio';
 import { useUser } from '../../store/session';
@@ -30,6 +31,7 @@ export default function AccountScreen(): ReactElement {
     >
       <MarginCallBanner />
       {account && account.balanceVnd < 0 ? <DebtNotice debtVnd={-account.balanceVnd} /> : null}
+      <OnboardingCard />
       {account ? (
         <BalanceCard />
       ) : (
