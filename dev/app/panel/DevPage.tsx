@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import BankPanel from './BankPanel';
 import LoginsPanel from './LoginsPanel';
 import MarketPanel from './MarketPanel';
+import PhonePanel from './PhonePanel';
 import ReviewPanel from './ReviewPanel';
 import SmsPanel from './SmsPanel';
 import './panel.css';
@@ -20,6 +21,7 @@ export default function DevPage(): ReactElement {
           <MarketPanel />
           <ReviewPanel />
           <BankPanel />
+          <PhonePanel />
         </aside>
       </div>
     </QueryClientProvider>

@@ -7,7 +7,7 @@ export const test = baseTest.extend({
   baseURL: ({}, provide) => provide(getLocalUrl(getPorts().app)),
   page: async ({ page }, provide) => {
     const pageErrors = [];
-    page.on('pageerror', error => pageErrors.push(error.stack));
+    page.on('pageerror', error => pageErrors.push(error.stack || error.message));
     await provide(page);
     expect(pageErrors).toEqual([]);
   },
