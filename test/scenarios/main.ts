@@ -2,6 +2,7 @@
 import { readdir, readFile } from 'node:fs/promises';
 import { basename, resolve } from 'node:path';
 import { fileURLToPath } from 'node:url';
+import pLimit from 'p-limit';
 import { parse } from 'yaml';
 import { startTestStack } from '../support/startTestStack';
 import { runStory } from './runStory';
@@ -9,10 +10,28 @@ import { parseStory } from './storyFormat';
 
 const CASES_DIRECTORY = fileURLToPath(new URL('cases', import.meta.url));
 
+const CONCURRENT_STORY_COUNT = 6;
+
 const stories = (await Promise.all((await listFilePaths()).map(readStories))).flat();
 const stopStack = await startTestStack();
 let failedCount = 0;
-for (const { title, source } of stories) {
+// All stories share one gateway, so a story that restarts it runs alone.
+await pLimit(CONCURRENT_STORY_COUNT).map(
+  stories.filter(story => !hasRestart(story)),
+  runAndReport,
+);
+await pLimit(1).map(stories.filter(hasRestart), runAndReport);
+await stopStack();
+// Firestore clients keep their connections open after the emulators stop.
+process.stdout.write(`${stories.length - failedCount} passed, ${failedCount} failed\n`, () =>
+  process.exit(failedCount === 0 ? 0 : 1),
+);
+
+function hasRestart({ source }) {
+  return Array.isArray(source?.steps) && source.steps.some(step => step?.restart);
+}
+
+async function runAndReport({ title, source }) {
   try {
     await runStory(parseStory(source));
     console.log(`ok      ${title}`);
@@ -21,11 +40,6 @@ for (const { title, source } of stories) {
     console.log(`FAILED  ${title}\n${error.message.replace(/^/gm, '        ')}`);
   }
 }
-await stopStack();
-// Firestore clients keep their connections open after the emulators stop.
-process.stdout.write(`${stories.length - failedCount} passed, ${failedCount} failed\n`, () =>
-  process.exit(failedCount === 0 ? 0 : 1),
-);
 
 async function listFilePaths() {
   const paths = process.argv.slice(2);

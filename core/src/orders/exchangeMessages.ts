@@ -18,10 +18,11 @@ export type NewOrderRequest = ExchangeOrderKey & {
   timeInForce: TimeInForce;
 };
 
-export type CancelRequest = ExchangeOrderKey & { originalClientOrderId: string };
+/** `qty` is the order's total at the exchange, filled lots included. */
+export type CancelRequest = ExchangeOrderKey & { originalClientOrderId: string; qty: Lots };
 
 /** `qty` is the new total, filled lots included. Once replaced, the order goes by the new `clientOrderId`. */
-export type ReplaceRequest = CancelRequest & { qty: Lots; price: Ticks; timeInForce: TimeInForce };
+export type ReplaceRequest = CancelRequest & { price: Ticks; timeInForce: TimeInForce };
 
 /** The exchange's state of an order at the time of a report. */
 export type ExchangeOrderState = {

@@ -8,6 +8,7 @@ import {
   type ExchangeReport,
   getListedContract,
   isAwaitingExchange,
+  isGoingToMarket,
   isWatchingTrades,
   type MarketSnapshot,
   reviewAccount,
@@ -127,7 +128,10 @@ export function createAccountWorker(
     draft: AccountDraft,
     connection: Connection | null,
   ): Promise<void> {
-    const pendingWork = [...draft.orders.values()].some(isAwaitingExchange) ? 'Exchange' : null;
+    const isWaiting = [...draft.orders.values()].some(
+      order => isAwaitingExchange(order) || isGoingToMarket(order),
+    );
+    const pendingWork = isWaiting ? 'Exchange' : null;
     if (draft.account !== stored.account) {
       draft.account = { ...draft.account, pendingWork };
       const changes = collectChanges(draft);

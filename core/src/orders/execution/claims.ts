@@ -31,7 +31,7 @@ export function claimNewOrder(draft: AccountDraft, order: Order, qty: Lots, id: 
 }
 
 export function claimCancel(draft: AccountDraft, order: ClaimedOrder): void {
-  const request = getNextRequestKey(order);
+  const request = createNextRequest(order);
   saveRequest(draft, order, { kind: 'Cancel', clientOrderId: request.clientOrderId });
   draft.messages.push({ kind: 'Cancel', request });
 }
@@ -43,27 +43,28 @@ export function claimReplace(
   openQty: Lots,
   price: Ticks,
 ): void {
-  const key = getNextRequestKey(order);
+  const request = createNextRequest(order);
   const qty = order.exchangeOrder.bookedQty + openQty;
   const amendment = getPendingAmendment(order);
   saveRequest(draft, order, {
     kind: 'Replace',
-    clientOrderId: key.clientOrderId,
+    clientOrderId: request.clientOrderId,
     qty,
     price,
     amendment,
   });
   draft.messages.push({
     kind: 'Replace',
-    request: { ...key, qty, price, timeInForce: order.timeInForce },
+    request: { ...request, qty, price, timeInForce: order.timeInForce },
   });
 }
 
-function getNextRequestKey(order: ClaimedOrder): CancelRequest {
-  const { id, clientOrderId, messageCount } = order.exchangeOrder;
+function createNextRequest(order: ClaimedOrder): CancelRequest {
+  const { id, clientOrderId, messageCount, qty } = order.exchangeOrder;
   return {
     ...getExchangeOrderKey(order, `${id}${messageCount + 1}`),
     originalClientOrderId: clientOrderId,
+    qty,
   };
 }
 

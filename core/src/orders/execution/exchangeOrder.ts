@@ -1,5 +1,6 @@
 import { type AccountDraft, getOrder, updateOrder } from '../draft';
 import type { ExchangeOrderKey, FillReport } from '../exchangeMessages';
+import { isOpenOrder } from '../status';
 import type { ExchangeOrder, Order } from '../types';
 
 export type ClaimedOrder = Order & { exchangeOrder: ExchangeOrder };
@@ -19,6 +20,14 @@ export function isAwaitingExchange({ exchangeOrder }: Order): boolean {
       !exchangeOrder.isAccepted ||
       exchangeOrder.request !== null ||
       exchangeOrder.reportedQty > exchangeOrder.bookedQty)
+  );
+}
+
+/** True for a Market order or a fired order from the time it is due until its last report. */
+export function isGoingToMarket(order: Order): boolean {
+  return (
+    isOpenOrder(order) &&
+    (order.type === 'Market' || order.isDue || order.exchangeOrder?.price === null)
   );
 }
 

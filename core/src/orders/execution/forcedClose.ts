@@ -6,16 +6,16 @@ import { getOrderReference } from '../lifecycle';
 import { splitOrderQty } from '../quantities';
 import { getClosingSide } from '../sides';
 import type { OrderOrigin } from '../types';
+import { isGoingToMarket } from './exchangeOrder';
 
 export type ForcedClose = { symbol: string; qty: Lots };
 
 /** False while a Market order or a fired order is under way: it has its turn first. */
 export function canForceClose(draft: AccountDraft): boolean {
-  const ordersUnderWay = listOpenOrders(
-    draft,
-    ({ type, isDue, exchangeOrder }) => type === 'Market' || isDue || exchangeOrder?.price === null,
+  return (
+    listOpenOrders(draft, isGoingToMarket).length === 0 &&
+    draft.now >= draft.account.forcedCloseRetryAt
   );
-  return ordersUnderWay.length === 0 && draft.now >= draft.account.forcedCloseRetryAt;
 }
 
 /** Places reduce-only Market orders on the server's own authority, and tells the client. */

@@ -16,8 +16,9 @@ export function routeOrders(draft: AccountDraft, createExchangeOrderId: () => st
   const isSendable = (order: Order): boolean => hasTermsToSend(draft, order);
 
   visitOpenOrders(draft, isSendable, order => {
+    const price = getTargetPrice(order);
     const quote = draft.market.quotes.get(order.symbol);
-    if (wouldFillAtOnce({ ...order, price: getTargetPrice(order) }, quote)) {
+    if (price === null || wouldFillAtOnce({ ...order, price }, quote)) {
       supersedeRestingExits(draft, order, getTargetQty(draft, order));
     }
   });
@@ -78,15 +79,19 @@ function withdrawExcessLots(draft: AccountDraft, order: ClaimedOrder): void {
  * so each is sized on a position that is known. A fired leg also waits for its entry's cancel.
  */
 function mustWait(draft: AccountDraft, order: Order): boolean {
+  if (findOpenOrder(draft, order.parentId)) {
+    return true;
+  }
   const claimedOrders = listOpenOrders(
     draft,
     other => isClaimed(other) && isOnSameSide(other, order),
   );
   const involvesExit = order.reduceOnly || claimedOrders.some(other => other.reduceOnly);
-  return (
-    (involvesExit && claimedOrders.some(isAwaitingExchange)) ||
-    findOpenOrder(draft, order.parentId) !== undefined
-  );
+  // Prices can arrive before reports: a resting order that the book crosses has a fill on its way.
+  const quote = draft.market.quotes.get(order.symbol);
+  const isFillExpected =
+    order.price === null && claimedOrders.some(other => wouldFillAtOnce(other, quote));
+  return involvesExit && (isFillExpected || claimedOrders.some(isAwaitingExchange));
 }
 
 function sendTerms(draft: AccountDraft, order: Order, createExchangeOrderId: () => string): void {
