@@ -34,10 +34,10 @@ export function createMarketCommands(
   contracts: Map<string, Contract>,
   { drainGateway, restartGateway }: GatewayCommands,
 ): MarketCommands {
-  /** Reads the contract from the database, because a test may have stored it a moment ago. */
+  /** Falls back to the database, because the contract may have been stored a moment ago. */
   async function changeMarket(symbol: string, change: (contract: Contract) => void): Promise<void> {
     const contract = contracts.get(symbol) ?? (await getContracts(db).doc(symbol).get()).data();
-    if (!contract || contract.status === 'Closed') {
+    if (!contract) {
       throw new RangeError(`symbol ${symbol} is not listed`);
     }
     await exchange.waitForSubscription(symbol);
@@ -56,13 +56,11 @@ export function createMarketCommands(
       }),
     async listContract({ contract, market }) {
       await getContracts(db).doc(contract.symbol).create(contract);
-      if (contract.status !== 'Closed') {
-        await changeMarket(contract.symbol, () => {
-          if (market) {
-            exchange.setMarket(contract.symbol, convertMarketStep(contract, market));
-          }
-        });
-      }
+      await changeMarket(contract.symbol, () => {
+        if (market) {
+          exchange.setMarket(contract.symbol, convertMarketStep(contract, market));
+        }
+      });
     },
     setMarket: ({ symbol, ...step }) =>
       changeMarket(symbol, contract =>

@@ -1,27 +1,46 @@
 import { createHash } from 'node:crypto';
-import type { Contract } from '@phusa/core';
+import type { Candle, Contract } from '@phusa/core';
 import { getIndicativePrice } from '../catalogue/indicativePrices';
 import { createRandomUpdate } from './marketUpdates';
 import type { SimulatedExchange } from './simulatedExchange';
 
+type DayPrices = Pick<Candle, 'o' | 'h' | 'l' | 'c'>;
+
 const MAX_DAY_RETURN = 0.015;
 const RANGE_PADDING_RATIO = 0.002;
 
-/** Gives a contract that has never traded a book and a day so far, if it has an indicative price. */
-export function openMarket(exchange: SimulatedExchange, contract: Contract): void {
-  const last = getIndicativePrice(contract);
-  if (last === null || exchange.getMarket(contract.symbol).last !== null) {
-    return;
+/**
+ * Gives a market a book and a day so far, from the chart's `dayCandle`. Without one, only a
+ * market that has never traded is opened, and only if its contract has an indicative price.
+ */
+export function openMarket(
+  exchange: SimulatedExchange,
+  contract: Contract,
+  dayCandle?: DayPrices,
+): void {
+  const { symbol } = contract;
+  const hasTraded = exchange.getMarket(symbol).last !== null;
+  const day = dayCandle ?? (hasTraded ? null : createSampleDay(contract));
+  if (day) {
+    exchange.setTradingDay(symbol, exchange.calendar(contract, Date.now()).tradingDay);
+    exchange.setStatistics(symbol, {
+      previousSettlement: day.o,
+      high: day.h,
+      low: day.l,
+      last: day.c,
+    });
+    exchange.updateMarket(symbol, createRandomUpdate(day.c));
   }
-  const previousSettlement = Math.round(last / (1 + getDayReturn(contract.commodity)));
-  const padding = Math.ceil(last * RANGE_PADDING_RATIO);
-  exchange.setStatistics(contract.symbol, {
-    last,
-    previousSettlement,
-    high: Math.max(last, previousSettlement) + padding,
-    low: Math.min(last, previousSettlement) - padding,
-  });
-  exchange.updateMarket(contract.symbol, createRandomUpdate(last));
+}
+
+function createSampleDay(contract: Contract): DayPrices | null {
+  const c = getIndicativePrice(contract);
+  if (c === null) {
+    return null;
+  }
+  const o = Math.round(c / (1 + getDayReturn(contract.commodity)));
+  const padding = Math.ceil(c * RANGE_PADDING_RATIO);
+  return { o, h: Math.max(o, c) + padding, l: Math.min(o, c) - padding, c };
 }
 
 /** Derived from the name, so that all contracts of a commodity show the same change. */

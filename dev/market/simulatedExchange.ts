@@ -30,6 +30,8 @@ export type SimulatedExchangeOptions = {
   savedState?: SavedExchange;
 };
 
+const SUBSCRIPTION_TIMEOUT_MS = 30_000;
+
 type Connection = { listener: ExchangeListener; symbols: Set<string> };
 
 export function createSimulatedExchange({
@@ -122,8 +124,13 @@ export function createSimulatedExchange({
     listOrders: engine.listOrders,
     listPositions: engine.listPositions,
     async waitForSubscription(symbol) {
+      const signal = AbortSignal.timeout(SUBSCRIPTION_TIMEOUT_MS);
       while (!activeConnection?.symbols.has(symbol)) {
-        await once(subscriptions, 'change');
+        await once(subscriptions, 'change', { signal }).catch(() => {
+          throw new Error(
+            `The gateway did not subscribe to symbol ${symbol}, which may have expired`,
+          );
+        });
       }
     },
     exportState: () =>

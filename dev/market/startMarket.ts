@@ -4,12 +4,10 @@ import { join } from 'node:path';
 import type { FunctionsContext } from '@phusa/backend/context';
 import type { Gateway } from '@phusa/backend/gateway/types';
 import { startMonitoredGateway } from '@phusa/backend/service/monitoredGateway';
-import { getContracts } from '@phusa/backend/store/collections';
-import { type Contract, getSessionState, MINUTE_MS } from '@phusa/core';
-import type { QuerySnapshot } from 'firebase-admin/firestore';
+import { getSessionState, MINUTE_MS } from '@phusa/core';
 import type { StackOptions } from '../stack/runStack';
 import { createMarketCommands, type MarketCommands } from './commands';
-import { openMarket } from './openMarket';
+import { openListedMarkets } from './openListedMarkets';
 import { startPriceWalk } from './priceWalk';
 import { createSimulatedExchange } from './simulatedExchange';
 
@@ -29,19 +27,7 @@ export async function startMarket(
     savedState: hasSavedState ? JSON.parse(await readFile(statePath, 'utf8')) : undefined,
   });
 
-  const contracts = new Map<string, Contract>();
-  function applyContracts(snapshot: QuerySnapshot<Contract>): void {
-    for (const contract of snapshot.docChanges().map(change => change.doc.data())) {
-      if (contract.status === 'Closed') {
-        contracts.delete(contract.symbol);
-      } else {
-        contracts.set(contract.symbol, contract);
-        openMarket(exchange, contract);
-      }
-    }
-  }
-  applyContracts(await getContracts(db).get());
-  const stopListening = getContracts(db).onSnapshot(applyContracts);
+  const { contracts, stopListening } = await openListedMarkets(db, exchange);
 
   const connectGateway = (): Promise<Gateway> =>
     startMonitoredGateway({

@@ -111,6 +111,19 @@ describe('a sample contract', () => {
     expect(low).toBeLessThan(Math.min(last, previousSettlement));
   });
 
+  test("continues the chart's daily candle", () => {
+    const exchange = createSimulatedExchange();
+
+    openMarket(exchange, contract, { o: 100, h: 120, l: 90, c: 110 });
+
+    expect(exchange.getMarket(contract.symbol)).toMatchObject({
+      previousSettlement: 100,
+      high: 120,
+      low: 90,
+      last: 110,
+    });
+  });
+
   test('keeps its price when it is opened again', () => {
     const exchange = createSimulatedExchange();
     exchange.setMarket(contract.symbol, buildMarketUpdate(123));

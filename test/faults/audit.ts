@@ -7,7 +7,7 @@ import {
   getOrders,
   getPositions,
 } from '@phusa/backend/store/collections';
-import { isOpenOrder, OPEN_ORDER_STATUSES } from '@phusa/core';
+import { isAwaitingExchange, isOpenOrder, OPEN_ORDER_STATUSES } from '@phusa/core';
 
 const sumBy = (items, getValue) => items.reduce((sum, item) => sum + getValue(item), 0);
 
@@ -23,12 +23,19 @@ function compareLines(subject, ourLines, exchangeLines) {
     );
 }
 
+/** A fired Take Profit may rest again, since it trades only while its trigger is reached. */
+function isWaiting(order) {
+  const { type, status, pendingRequest, firedAt } = order;
+  const isUnsent = type === 'Market' || (type === 'Limit' && status === 'Pending');
+  return (
+    isUnsent || pendingRequest || isAwaitingExchange(order) || (firedAt && type !== 'TakeProfit')
+  );
+}
+
 /** No order waits for the exchange, and the open Limit orders are exactly those working there. */
 export async function findStuckOrders({ context, venue }) {
   const { docs } = await getOrders(context.db).where('status', 'in', OPEN_ORDER_STATUSES).get();
   const openOrders = docs.map(snapshot => snapshot.data());
-  const isWaiting = ({ type, status, pendingRequest, firedAt }) =>
-    pendingRequest || firedAt || type === 'Market' || (type === 'Limit' && status === 'Pending');
   const formatOrder = order =>
     [
       order.userId ?? order.accountId,

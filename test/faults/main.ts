@@ -52,8 +52,8 @@ async function runFaultTest({ orderCount, accountCount, killCount, pauseCount },
   }
 
   await supervisor.waitUntilTrading();
-  workload.refillBooks();
   async function listUnfinishedWork() {
+    workload.refillBooks();
     await supervisor.restartIfExited();
     return venueFaults.hasDelayedReports() ? ['Reports are delayed'] : findStuckOrders(deployment);
   }

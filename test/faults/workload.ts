@@ -15,9 +15,8 @@ export function createWorkload({ venue: { exchange }, contracts }, traders, rand
   const getPriceAt = (contract, offset) =>
     convertTicksToPrice(getLast(contract) + offset, contract.tickSize);
 
-  function movePrice(contract, size = random.drawInteger(2, 8)) {
-    const last = getLast(contract) + random.drawInteger(-2, 2);
-    exchange.setMarket(contract.symbol, buildMarketUpdate(last, size));
+  function movePrice(contract, change, size) {
+    exchange.setMarket(contract.symbol, buildMarketUpdate(getLast(contract) + change, size));
   }
 
   function drawTerms(contract, side) {
@@ -85,7 +84,7 @@ export function createWorkload({ venue: { exchange }, contracts }, traders, rand
   }
 
   async function runStep() {
-    movePrice(random.drawItem(contracts));
+    movePrice(random.drawItem(contracts), random.drawInteger(-2, 2), random.drawInteger(2, 8));
     await placeOrder();
     if (limitOrders.length > 0 && random.drawBoolean(0.5)) {
       await changeRecentOrder();
@@ -95,6 +94,6 @@ export function createWorkload({ venue: { exchange }, contracts }, traders, rand
   return {
     counts,
     placeOrders: orderCount => pLimit(CONCURRENCY).map(Array.from({ length: orderCount }), runStep),
-    refillBooks: () => contracts.forEach(contract => movePrice(contract, 100_000)),
+    refillBooks: () => contracts.forEach(contract => movePrice(contract, 0, 100_000)),
   };
 }

@@ -48,7 +48,7 @@ export async function acquireLease(
   const stopRenewing = repeatTask(logger, {
     name: 'renewLease',
     intervalMs,
-    run: () => writeLeaseIf(isOurs),
+    run: () => retryOnConflict(() => writeLeaseIf(isOurs)),
   });
 
   return async () => {
