@@ -54,6 +54,9 @@ test.each([
 test.each([
   { contractSize: '8,000', initialMargin: '1,155.50' },
   { feePerLotVnd: '350.000' },
+  { feePerLotVnd: '350.000,00 ₫' },
+  { feePerLotVnd: '350000.0' },
+  { expiry: '18 Dec 2099', longCloseBy: '20-Nov-2099 21:00' },
   { expiry: '12/18/2099', holidays: '1/2/2099, 7/3/2099' },
   { symbol: ' testz99 ', currency: 'usd', category: 'METALS' },
   { nameVi: CONTRACT.nameVi.normalize('NFD') },

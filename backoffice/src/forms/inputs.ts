@@ -56,10 +56,13 @@ export const booleanInput = defineInput((text, reject) => {
     : reject('NotYesOrNo');
 });
 
-/** Unlike a transfer, a fee may be zero. */
-export const vndInput = defineInput((text, reject) =>
-  parsePrice(text) === 0 ? 0 : (parseVndAmount(text).amountVnd ?? reject('InvalidAmount')),
-);
+/** Also reads zero, which a fee may be, and the `,00` that a spreadsheet's number format appends. */
+export const vndInput = defineInput((text, reject) => {
+  const wholeText = text.replace(/[.,]00?(?=[\s₫đ]*$)/, '');
+  return /^0[\s₫đ]*$/.test(wholeText)
+    ? 0
+    : (parseVndAmount(wholeText).amountVnd ?? reject('InvalidAmount'));
+});
 
 /**
  * `5.000` is five thousand where `decimalMark` is a comma. Otherwise it is ambiguous, even in

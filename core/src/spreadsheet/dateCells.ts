@@ -6,6 +6,8 @@ export type DateOrder = 'DayFirst' | 'MonthFirst';
 
 const YEAR_FIRST_PATTERN = /^(\d{4})[-/.](\d\d?)[-/.](\d\d?)$/;
 const YEAR_LAST_PATTERN = /^(\d\d?)[-/.](\d\d?)[-/.](\d{4})$/;
+const MONTH_NAMES = 'jan feb mar apr may jun jul aug sep oct nov dec'.split(' ');
+const MONTH_NAME_PATTERN = /^(\d\d?)[- ]([a-z]{3})[a-z]*[- ](\d{4})$/i;
 
 /** Windows in Vietnamese writes SA and CH for AM and PM. */
 const TIME_PATTERN = /[T\s]+([01]?\d|2[0-3]):([0-5]\d)(?::[0-5]\d(?:\.\d+)?)?\s*(AM|SA)?(PM|CH)?$/i;
@@ -36,7 +38,13 @@ export function parseTimeOfDay(cell: string): string | null {
 }
 
 function getDateReadings(cell: string): Readings<DateOrder, IsoDate> {
-  const text = cell.trim().replace(TIME_PATTERN, '');
+  const text = cell
+    .trim()
+    .replace(TIME_PATTERN, '')
+    .replace(
+      MONTH_NAME_PATTERN,
+      (_, day, month, year) => `${year}-${MONTH_NAMES.indexOf(month.toLowerCase()) + 1}-${day}`,
+    );
   const yearLast = YEAR_LAST_PATTERN.exec(text);
   if (yearLast) {
     const [, first, second, year] = yearLast;

@@ -53,7 +53,8 @@ export const en = {
     AmbiguousNumber:
       'The mark could group thousands or start decimals. Remove it (1250), or add a zero after the decimals (1.2500).',
     InvalidAmount: 'Enter a whole number of đồng, such as 350000.',
-    InvalidDate: 'Enter a real date with a four-digit year, such as 2027-03-25 or 25/03/2027.',
+    InvalidDate:
+      'Enter a real date with a four-digit year, such as 2027-03-25 or 25/03/2027. In Excel, format the cell as a date.',
     AmbiguousDate:
       'The day and month could be either way round. Write the year first, as in 2027-03-05 for 5 March.',
     MissingTime: 'Add the time of day in Vietnam, as in 2027-03-25 21:00.',
@@ -147,7 +148,8 @@ export const vi: typeof en = {
     AmbiguousNumber:
       'Không rõ đây là dấu hàng nghìn hay dấu thập phân. Hãy bỏ dấu (1250) hoặc thêm số 0 vào cuối phần thập phân (1,2500).',
     InvalidAmount: 'Hãy nhập số tiền chẵn đồng, ví dụ 350000.',
-    InvalidDate: 'Hãy nhập ngày có thật với năm đủ bốn chữ số, ví dụ 2027-03-25 hoặc 25/03/2027.',
+    InvalidDate:
+      'Hãy nhập ngày có thật với năm đủ bốn chữ số, ví dụ 2027-03-25 hoặc 25/03/2027. Trong Excel, hãy định dạng ô là ngày.',
     AmbiguousDate:
       'Không rõ đâu là ngày, đâu là tháng. Hãy ghi năm trước, ví dụ 2027-03-05 cho ngày 5 tháng 3.',
     MissingTime: 'Hãy ghi thêm giờ Việt Nam, ví dụ 2027-03-25 21:00.',
