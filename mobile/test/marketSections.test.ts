@@ -2,6 +2,7 @@ import { buildContract } from '../../core/test/builders';
 import { buildMarketSections } from '../src/components/markets/marketSections';
 
 const NOW = Date.parse('2027-01-08T00:00Z');
+const NO_FILTER = { query: '', category: 'All', budgetVnd: null };
 
 const corn = { productCode: 'ZCE', name: 'Corn', category: 'Agriculture' };
 const silver = buildContract({
@@ -20,7 +21,7 @@ const contracts = [
 function listSections(filter) {
   return buildMarketSections(
     { contracts, watchedContracts: [silver], now: NOW },
-    { query: '', category: 'All', budgetVnd: null, ...filter },
+    { ...NO_FILTER, ...filter },
   ).map(section => `${section.id}: ${section.contracts.map(contract => contract.symbol)}`);
 }
 
@@ -38,4 +39,12 @@ test.each([
   ['a budget also limits a search', { budgetVnd: 1_000_000, query: 'corn' }, []],
 ])('%s', (_, filter, expected) => {
   expect(listSections(filter)).toEqual(expected);
+});
+
+test('the Watchlist has its place before it has loaded', () => {
+  const [firstSection] = buildMarketSections(
+    { contracts, watchedContracts: undefined, now: NOW },
+    NO_FILTER,
+  );
+  expect(firstSection).toEqual({ id: 'Watchlist', contracts: [] });
 });

@@ -6,6 +6,7 @@ import {
 } from '@phusa/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { useFormatters } from '../../i18n/useFormatters';
 import AppText from '../common/AppText';
 import Card from '../common/Card';
@@ -45,7 +46,7 @@ export default function LeverageCard({
   }
 
   return (
-    <Card title={t('leverageView')} gap="xs">
+    <Card title={t('leverageView')} gap="sm">
       <ChipGroup<Leverage>
         label={t('leverageView')}
         options={[
@@ -60,21 +61,28 @@ export default function LeverageCard({
         onChange={onChangeLeverage}
         isStretched
       />
-      <FactRow
-        label={t('leverage')}
-        term="leverage"
-        value={estimate ? `${formatNumber(estimate.leverage, { decimals: 1 })}×` : MISSING_VALUE}
-      />
-      <FactRow
-        label={t('capital')}
-        value={formatVnd(estimate && estimate.capitalVnd)}
-        testID="capital"
-      />
-      <FactRow label={t('move')} term="marginCall" value={formatMove()} testID="margin-call-move" />
-      <FactRow
-        label={t('callPrice')}
-        value={formatPrice(marginCall && marginCall.price, tickSize)}
-      />
+      <View>
+        <FactRow
+          label={t('leverage')}
+          term="leverage"
+          value={estimate ? `${formatNumber(estimate.leverage, { decimals: 1 })}×` : MISSING_VALUE}
+        />
+        <FactRow
+          label={t('capital')}
+          value={formatVnd(estimate && estimate.capitalVnd)}
+          testID="capital"
+        />
+        <FactRow
+          label={t('move')}
+          term="marginCall"
+          value={formatMove()}
+          testID="margin-call-move"
+        />
+        <FactRow
+          label={t('callPrice')}
+          value={formatPrice(marginCall && marginCall.price, tickSize)}
+        />
+      </View>
       <AppText variant="caption" tone="faint">
         {t('note')}
       </AppText>

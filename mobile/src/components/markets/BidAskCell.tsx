@@ -36,7 +36,7 @@ function StatusLabel({
   const { t } = useTranslation('markets');
   return (
     <AppText variant="micro" tone={status === 'SessionClosed' ? 'main' : 'caution'}>
-      {t(`statuses.${status}`)}{' '}
+      {`${t(`statuses.${status}`)} · `}
     </AppText>
   );
 }

@@ -32,7 +32,12 @@ function MarketList({
   function renderItem({ item }: { item: ListItem }): ReactElement {
     switch (item.kind) {
       case 'header':
-        return <SectionHeader section={item.section} />;
+        return (
+          <SectionHeader
+            id={item.section.id}
+            isEmpty={watchedContracts !== undefined && item.section.contracts.length === 0}
+          />
+        );
       case 'footer':
         return <View style={[styles.card, styles.footer]} />;
       case 'contract':
@@ -64,13 +69,18 @@ function MarketList({
 
 export default memo(MarketList);
 
-function SectionHeader({ section }: { section: MarketSection }): ReactElement {
+function SectionHeader({
+  id,
+  isEmpty,
+}: {
+  id: MarketSection['id'];
+  isEmpty: boolean;
+}): ReactElement {
   const { t } = useTranslation('markets');
-  const isEmpty = section.contracts.length === 0;
   return (
     <Row isSpread isWrapping style={[styles.card, styles.header, isEmpty ? styles.empty : null]}>
       <AppText role="heading" weight="semibold">
-        {t(`sections.${section.id}`)}
+        {t(`sections.${id}`)}
       </AppText>
       <AppText variant={isEmpty ? 'caption' : 'micro'} tone={isEmpty ? 'secondary' : 'faint'}>
         {t(isEmpty ? 'watchlistHint' : 'columns')}

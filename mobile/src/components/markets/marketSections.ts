@@ -43,10 +43,11 @@ export function buildMarketSections(
   const categorySections = CATEGORIES.filter(id => category === 'All' || category === id)
     .map(id => ({ id, contracts: nearestMonths.filter(contract => contract.category === id) }))
     .filter(section => section.contracts.length > 0);
-  if (category !== 'All' || !watchedContracts || categorySections.length === 0) {
+  if (category !== 'All' || categorySections.length === 0) {
     return categorySections;
   }
-  const watchlist = watchedContracts.filter(isAffordable);
+  // The section is there while it loads, because the list keeps its first visible item in place.
+  const watchlist = watchedContracts?.filter(isAffordable) ?? [];
   return budgetVnd !== null && watchlist.length === 0
     ? categorySections
     : [{ id: 'Watchlist', contracts: watchlist }, ...categorySections];

@@ -2,7 +2,7 @@ export const en = {
   search: 'Search by name or symbol',
   chooseContract: 'Choose a contract',
   columns: 'Last · Bid / Ask',
-  marginPerLot: 'Margin {{millions}}M',
+  marginPerLot: 'Margin {{millions}}M ₫',
   addStar: 'Add {{name}} to Watchlist',
   removeStar: 'Remove {{name}} from Watchlist',
   watchlistHint: 'Tap a star to keep a contract here',
@@ -30,7 +30,7 @@ export const en = {
     freeMargin: 'Your free margin is {{freeMarginVnd, vnd}}.',
     required: 'Enter the amount you want to trade with.',
     apply: 'Show contracts',
-    summary: 'Margin and fee up to {{budgetVnd, vnd}} a lot',
+    summary: 'Up to {{budgetVnd, vnd}} per lot',
     change: 'Change',
   },
   empty: {
@@ -86,7 +86,7 @@ export const vi: typeof en = {
     freeMargin: 'Ký quỹ khả dụng của bạn là {{freeMarginVnd, vnd}}.',
     required: 'Hãy nhập số vốn bạn định giao dịch.',
     apply: 'Xem hợp đồng',
-    summary: 'Ký quỹ và phí tối đa {{budgetVnd, vnd}} mỗi lot',
+    summary: 'Tối đa {{budgetVnd, vnd}} mỗi lot',
     change: 'Đổi',
   },
   empty: {
