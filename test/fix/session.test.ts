@@ -190,17 +190,24 @@ describe('rejects', () => {
 });
 
 describe('the wire', () => {
-  test('a corrupted fill is discarded and its replay is booked', async () => {
-    const { client, listener } = await connectClient();
-    venue.orders.filterOutgoing = createOneShotFilter({ ExecType: 'F' }, text =>
-      text.replace('31=187', '31=987'),
-    );
+  test.each([
+    { damage: 'a changed price', original: '31=187', replacement: '31=987' },
+    { damage: 'a broken header', original: '8=FIX', replacement: '7=FIX' },
+    { damage: 'a broken group', original: '32=1', replacement: '453=2' },
+  ])(
+    'a fill with $damage is discarded and its replay is booked',
+    async ({ original, replacement }) => {
+      const { client, listener } = await connectClient();
+      venue.orders.filterOutgoing = createOneShotFilter({ ExecType: 'F' }, text =>
+        text.replace(original, replacement),
+      );
 
-    client.sendOrder(MARKET_ORDER);
-    await listener.waitForConnectionCount(2);
+      client.sendOrder(MARKET_ORDER);
+      await listener.waitForConnectionCount(2);
 
-    expect(listener.reports.slice(1)).toMatchObject([{ execution: { price: 3740 } }]);
-  });
+      expect(listener.reports.slice(1)).toMatchObject([{ execution: { price: 3740 } }]);
+    },
+  );
 
   test.each([{ accountId: 'user1\x0138=100' }, { symbol: 'TEST\x0154=2' }])(
     'a delimiter in %o is refused before anything is sent',

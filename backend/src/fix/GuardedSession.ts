@@ -35,16 +35,15 @@ export class GuardedSession extends AsciiSession {
   constructor(config: IJsFixConfig, options: GuardedSessionOptions) {
     super(config);
     this.options = options;
-    this.sessionStore.senderSeqNum = options.sequences.nextOutbound;
     this.startSynchronizationTimer();
   }
 
   /** Returns the message's sequence number. */
   override send(type: string, body: MessageBody): number {
     assertPrintable(body);
-    const sequenceNumber = this.options.sequences.takeOutbound();
-    super.send(type, body);
-    return sequenceNumber;
+    const MsgSeqNum = this.options.sequences.takeOutbound();
+    super.send(type, { ...body, StandardHeader: { MsgSeqNum } });
+    return MsgSeqNum;
   }
 
   /** Passes on only the next message in sequence, because jspurefix delivers across a gap. */

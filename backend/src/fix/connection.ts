@@ -52,17 +52,23 @@ export function openConnection(options: FixConnectionOptions): FixConnection {
       logger,
     });
     session = newSession;
-    // `run` rejects with the first error. Without a listener a later one would be thrown.
-    newSession.on('error', error => logger.debug({ err: error }, 'FIX session error'));
+    const transport = new MsgTransport(0, config, new TcpDuplex(socket));
+    // `run` rejects with the first error and stops listening, so a second one would be thrown.
+    for (const emitter of [newSession, transport.receiver, transport.transmitter]) {
+      emitter.on('error', () => logger.debug('FIX error event'));
+    }
     socket.once('close', () => newSession.requestStop('The connection closed'));
-    await newSession.run(new MsgTransport(0, config, new TcpDuplex(socket)));
+    await newSession.run(transport);
   }
 
   async function keepConnected(): Promise<void> {
     let delayMs = MIN_RECONNECT_DELAY_MS;
     while (!closing.signal.aborted) {
       const startTime = performance.now();
-      await runSession().catch(error => logger.warn({ err: error }, 'FIX connection ended'));
+      // Only these two properties are logged, because a parser error carries the raw message.
+      await runSession().catch(({ code, message }) =>
+        logger.warn({ code, reason: message }, 'FIX connection ended'),
+      );
       socket?.destroy();
       if (performance.now() - startTime > MAX_RECONNECT_DELAY_MS) {
         delayMs = MIN_RECONNECT_DELAY_MS;

@@ -30,6 +30,7 @@ export function encodeCancel(request: CancelRequest): OutgoingMessage {
     body: {
       ...encodeKey(request),
       OrigClOrdID: request.originalClientOrderId,
+      OrderQtyData: { OrderQty: String(request.qty) },
       TransactTime: new Date(),
     },
   };

@@ -97,8 +97,7 @@ export function openOrderSession(options: OrderSessionOptions): OrderSession {
       minTimeout: 200,
       maxTimeout: 10 * SECOND_MS,
       shouldRetry: () => !isClosed,
-      onFailedAttempt: ({ error }) =>
-        logger.error({ err: error, sequenceNumber }, 'Booking failed'),
+      onFailedAttempt: ({ error }) => logger.warn({ err: error, sequenceNumber }, 'Booking failed'),
     }).then(releaseHold, () => logger.warn({ sequenceNumber }, 'Report left for the next start'));
   }
 
