@@ -2,6 +2,7 @@ import {
   type CallableRequest,
   type CallFunction,
   FINAL_ORDER_STATUSES,
+  getCloseOrderId,
   type Lots,
   type Order,
   type PlaceOrderRequest,
@@ -106,7 +107,7 @@ export function getCommandOrderStream(userId: string, commandId: string): Stream
     query(
       collection(db, 'orders'),
       where('userId', '==', userId),
-      where('id', 'in', [commandId, `${commandId}.close1`]),
+      where('id', 'in', [commandId, getCloseOrderId(commandId, 0)]),
     ),
   );
 }
