@@ -191,7 +191,7 @@ export function createSessionController(
     changePin: storage.savePin,
     signIn,
     completePinSetup,
-    unlock,
+    unlock: () => unlock().catch(reportStorageFailure),
     lock,
     checkPin,
     checkBiometrics,

@@ -3,23 +3,20 @@ import { BIRTH_DATE_TEXT, createIdNumber, readUser } from '../../support/applica
 import { getContext } from '../../support/stack';
 import { createPhoneNumber } from '../../support/users';
 import { createPin, enterOtp, getPhoneField } from './signIn';
+import { getButton } from './ticket';
 
 export const PHOTO_TITLES = ['Front of your ID card', 'Back of your ID card', 'Your selfie'];
-
-function tapButton(page, name) {
-  return page.getByRole('button', { name, exact: true }).tap();
-}
 
 export async function acceptConsents(page) {
   await page.getByRole('checkbox', { name: /processes my personal data/ }).tap();
   await page.getByRole('checkbox', { name: /lose more than I deposit/ }).tap();
-  await tapButton(page, 'Continue');
+  await getButton(page, 'Continue').tap();
 }
 
 /** Step 1 for a new number, in English, from Welcome to the camera. Returns the stored user. */
 export async function register(page, { phone = createPhoneNumber(), fullName = 'Nguyễn Văn An' } = {}) {
   await page.goto('/');
-  await tapButton(page, 'Register');
+  await getButton(page, 'Register').tap();
   await page.getByRole('textbox', { name: 'Full name' }).fill(fullName);
   await page.getByRole('textbox', { name: 'Email' }).fill('applicant@example.com');
   await getPhoneField(page).fill(phone);
@@ -32,13 +29,13 @@ export async function register(page, { phone = createPhoneNumber(), fullName = '
 
 export async function takePhoto(page, title) {
   await expect(page.getByRole('heading', { name: title })).toBeVisible();
-  await tapButton(page, 'Take photo');
-  await tapButton(page, 'Use this photo');
+  await getButton(page, 'Take photo').tap();
+  await getButton(page, 'Use this photo').tap();
 }
 
 /** Grants the camera permission and takes the three photos. */
 export async function takePhotos(page) {
-  await tapButton(page, 'Open camera');
+  await getButton(page, 'Open camera').tap();
   for (const title of PHOTO_TITLES) {
     await takePhoto(page, title);
   }
@@ -52,11 +49,11 @@ export async function confirmIdDetails(page, idNumber = createIdNumber(), birthD
   const kycPage = getKycPage(page);
   await kycPage.getByLabel('ID number').fill(idNumber);
   await kycPage.getByLabel('Date of birth').fill(birthDate);
-  await tapButton(kycPage, 'Confirm details');
+  await getButton(kycPage, 'Confirm details').tap();
 }
 
 export async function fillBankAccount(page, accountNumber = '1900 1234 5678 90') {
-  await tapButton(page, 'Bank: Choose a bank');
+  await getButton(page, 'Bank: Choose a bank').tap();
   await page.getByRole('textbox', { name: 'Search banks' }).fill('ky thuong');
   await page.getByRole('button', { name: /^Techcombank/ }).tap();
   await expect(page.getByRole('dialog')).toHaveCount(0);
@@ -66,8 +63,8 @@ export async function fillBankAccount(page, accountNumber = '1900 1234 5678 90')
 /** Step 3. Ends on the Account tab. */
 export async function submitApplication(page) {
   await fillBankAccount(page);
-  await tapButton(page, 'Submit for review');
-  await tapButton(page, 'Done');
+  await getButton(page, 'Submit for review').tap();
+  await getButton(page, 'Done').tap();
   await expect(page.getByText('Pending review', { exact: true })).toBeVisible();
 }
 

@@ -6,10 +6,13 @@ export const TEST_PIN = '258013';
 
 /** Sets a state of the simulated phone, as the dev panel does. The page must have loaded. */
 export async function setDeviceSetting(page, name, value) {
-  await page.evaluate(item => localStorage.setItem(item.key, item.value), {
-    key: getDeviceSettingKey(name),
-    value,
-  });
+  await page.evaluate(
+    item => {
+      localStorage.setItem(item.key, item.value);
+      window.dispatchEvent(new StorageEvent('storage'));
+    },
+    { key: getDeviceSettingKey(name), value },
+  );
 }
 
 export function getPhoneField(page) {
@@ -45,6 +48,12 @@ export async function requestSignInCode(page, phoneText) {
   await page.getByRole('button', { name: /^(Sign in|Đăng nhập)$/ }).tap();
 }
 
+export async function verifyPhoneAndCreatePin(page, phone) {
+  await requestSignInCode(page, phone);
+  await enterOtp(page, phone);
+  await createPin(page);
+}
+
 export async function expectTabs(page) {
   await expect(page.getByTestId('tab-bar')).toBeVisible();
 }
@@ -52,9 +61,16 @@ export async function expectTabs(page) {
 /** Opens the app and signs `user` in through its screens, in either language. Ends on Markets. */
 export async function signIn(page, user) {
   await page.goto('/');
-  await requestSignInCode(page, user.phone);
-  await enterOtp(page, user.phone);
-  await createPin(page);
+  await verifyPhoneAndCreatePin(page, user.phone);
+  await expectTabs(page);
+}
+
+/** As `signIn`, on a phone whose biometric prompt succeeds, and accepts the offer to use it. */
+export async function signInWithBiometrics(page, user) {
+  await page.goto('/');
+  await setDeviceSetting(page, 'biometrics', 'success');
+  await verifyPhoneAndCreatePin(page, user.phone);
+  await page.getByRole('button', { name: 'Turn on biometric unlock' }).tap();
   await expectTabs(page);
 }
 
