@@ -1,7 +1,7 @@
 import { documentIdSchema, type ExchangeReport, type FillReport, getFillId } from '@phusa/core';
 import type { BackendContext } from '../context';
-import { getFills, getIncidents } from '../store/collections';
-import { isWriteConflict } from '../store/retryOnConflict';
+import { raiseIncident } from '../reconciliation/raiseIncident';
+import { getFills } from '../store/collections';
 import type { AccountWorker } from './accounts/accountWorker';
 import type { AccountWorkers } from './accounts/accountWorkers';
 
@@ -28,7 +28,13 @@ export async function bookReport(
   // The claim may be one that another gateway saved after this one read the account.
   worker?.cache.invalidate();
   if (!(await bookFill(context, worker, report)) && !signal.aborted) {
-    await recordUnmatchedFill(context, report, worker?.cache.getLatestAccount()?.userId ?? null);
+    const { accountId, clientOrderId, symbol, side, execution } = report;
+    await raiseIncident(context, {
+      kind: 'UnmatchedFill',
+      userId: worker?.cache.getLatestAccount()?.userId ?? null,
+      symbol,
+      details: { accountId, clientOrderId, side, ...execution },
+    });
   }
 }
 
@@ -41,32 +47,4 @@ async function bookFill(
   return (
     (await worker?.applyReport(report)) || (await getFills(db).doc(getFillId(report)).get()).exists
   );
-}
-
-async function recordUnmatchedFill(
-  { db, clock, logger }: BackendContext,
-  report: FillReport,
-  userId: string | null,
-): Promise<void> {
-  const { accountId, clientOrderId, symbol, side, execution } = report;
-  const id = `UnmatchedFill_${getFillId(report)}`;
-  try {
-    await getIncidents(db)
-      .doc(id)
-      .create({
-        id,
-        kind: 'UnmatchedFill',
-        userId,
-        symbol,
-        details: { accountId, clientOrderId, side, ...execution },
-        isResolved: false,
-        createdAt: clock.now(),
-      });
-    logger.error({ incidentId: id }, 'A fill matches no order');
-  } catch (error) {
-    // A redelivered fill must not reopen its incident.
-    if (!isWriteConflict(error)) {
-      throw error;
-    }
-  }
 }

@@ -1,4 +1,4 @@
-import { formatPercent, formatVnd, type InboxItem, type Locale } from '@phusa/core';
+import { formatNumber, formatPercent, type InboxItem, type Locale } from '@phusa/core';
 
 type SmsTexts = {
   MarginCall: (marginRatio: string, shortfall: string) => string;
@@ -6,10 +6,11 @@ type SmsTexts = {
   Expiry: (qty: number, symbol: string) => string;
 };
 
+/** The Vietnamese has no diacritics, which would cut an SMS segment from 160 characters to 70. */
 const TEXTS: Record<Locale, SmsTexts> = {
   en: {
     MarginCall: (marginRatio, shortfall) =>
-      `Phusa: margin call. Your margin ratio is ${marginRatio}. Deposit ${shortfall} or reduce your positions to avoid liquidation.`,
+      `Phusa: margin call. Your margin ratio is ${marginRatio}. Deposit ${shortfall} VND or reduce your positions to avoid liquidation.`,
     Liquidation: () =>
       'Phusa: your margin ratio fell below the liquidation level, so we are closing positions. Open the app for details.',
     Expiry: (qty, symbol) =>
@@ -17,11 +18,11 @@ const TEXTS: Record<Locale, SmsTexts> = {
   },
   vi: {
     MarginCall: (marginRatio, shortfall) =>
-      `Phusa: yêu cầu bổ sung ký quỹ. Tỷ lệ ký quỹ của bạn còn ${marginRatio}. Hãy nộp thêm ${shortfall} hoặc giảm vị thế để tránh bị tất toán bắt buộc.`,
+      `Phusa: ty le ky quy cua ban con ${marginRatio}. Vui long nop them ${shortfall} VND hoac giam vi the de tranh bi tat toan bat buoc.`,
     Liquidation: () =>
-      'Phusa: tỷ lệ ký quỹ của bạn đã xuống dưới mức xử lý nên chúng tôi đang tất toán bắt buộc vị thế. Mở ứng dụng để xem chi tiết.',
+      'Phusa: ty le ky quy cua ban da xuong duoi muc xu ly nen vi the dang bi tat toan bat buoc. Mo ung dung de xem chi tiet.',
     Expiry: (qty, symbol) =>
-      `Phusa: hợp đồng ${symbol} đã đến hạn tất toán nên chúng tôi đang đóng ${qty} lot của bạn.`,
+      `Phusa: hop dong ${symbol} da den han tat toan nen chung toi dang dong ${qty} lot cua ban.`,
   },
 };
 
@@ -29,8 +30,9 @@ const TEXTS: Record<Locale, SmsTexts> = {
 export function composeSmsText(item: InboxItem, locale: Locale): string {
   const texts = TEXTS[locale];
   if (item.kind === 'MarginCall') {
+    // Rounding up could show 100% in a call for being below 100%.
     const marginRatio = formatPercent(Math.floor(item.marginRatio * 100), locale, { decimals: 0 });
-    return texts.MarginCall(marginRatio, formatVnd(item.shortfallVnd, locale));
+    return texts.MarginCall(marginRatio, formatNumber(item.shortfallVnd, locale));
   }
   if (item.kind === 'ForcedClose') {
     return texts[item.origin](item.qty, item.symbol);

@@ -1,12 +1,12 @@
 import { Refusal } from '../../api/refusal';
 import { getExposure } from '../../positions/exposure';
 import type { ProtectPositionRequest } from '../callables';
-import { listOpenOrders } from '../draft';
+import { visitOpenOrders } from '../draft';
 import { getLegId, LEG_TYPES, listLegIds } from '../legs';
 import { requestCancel } from '../lifecycle';
 import { splitOrderQty } from '../quantities';
 import { getClosingSide } from '../sides';
-import { LEG_NAMES, type Order } from '../types';
+import { LEG_NAMES, type LegName, type Order } from '../types';
 import { placeCheckedOrder } from './place';
 import type { OrderCommand } from './types';
 
@@ -29,12 +29,11 @@ export function createProtectCommand(request: ProtectPositionRequest): OrderComm
       if (netQty === 0) {
         throw new Refusal('ExceedsPosition');
       }
-      for (const leg of listOpenOrders(
+      visitOpenOrders(
         draft,
         order => order.symbol === symbol && isReplaceable(order),
-      )) {
-        requestCancel(draft, leg.id, 'ClientRequest');
-      }
+        order => requestCancel(draft, order.id, 'ClientRequest'),
+      );
       for (const [index, qty] of splitOrderQty(Math.abs(netQty)).entries()) {
         const pairId = `${pairIdPrefix}${index + 1}`;
         const exit = { symbol, side: getClosingSide(netQty), qty, reduceOnly: true };
@@ -44,7 +43,11 @@ export function createProtectCommand(request: ProtectPositionRequest): OrderComm
             type: LEG_TYPES[legName],
             trigger: request[legName],
           };
-          legs.push(placeCheckedOrder(draft, user, { ...exit, ...leg }, pairId));
+          try {
+            legs.push(placeCheckedOrder(draft, user, { ...exit, ...leg }, pairId));
+          } catch (error) {
+            throw renameTriggerField(error, legName);
+          }
         }
       }
       return legs;
@@ -57,4 +60,10 @@ function isReplaceable({ type, reduceOnly, isArmed, firedAt }: Order): boolean {
   return (
     reduceOnly && isArmed && (type === 'TakeProfit' || (type === 'StopLoss' && firedAt === null))
   );
+}
+
+/** A refusal names the field of the request, in which a trigger goes by the name of its leg. */
+function renameTriggerField(error: unknown, legName: LegName): unknown {
+  const isTriggerRefusal = error instanceof Refusal && error.details.field === 'trigger';
+  return isTriggerRefusal ? new Refusal(error.code, { field: legName }) : error;
 }
