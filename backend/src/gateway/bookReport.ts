@@ -1,6 +1,6 @@
 import { documentIdSchema, type ExchangeReport, type FillReport, getFillId } from '@phusa/core';
 import type { BackendContext } from '../context';
-import { raiseIncident } from '../reconciliation/raiseIncident';
+import { type Finding, raiseIncident } from '../reconciliation/raiseIncident';
 import { getFills } from '../store/collections';
 import type { AccountWorker } from './accounts/accountWorker';
 import type { AccountWorkers } from './accounts/accountWorkers';
@@ -29,12 +29,13 @@ export async function bookReport(
   worker?.cache.invalidate();
   if (!(await bookFill(context, worker, report)) && !signal.aborted) {
     const { accountId, clientOrderId, symbol, side, execution } = report;
-    await raiseIncident(context, {
+    const finding: Finding = {
       kind: 'UnmatchedFill',
       userId: worker?.cache.getLatestAccount()?.userId ?? null,
       symbol,
       details: { accountId, clientOrderId, side, ...execution },
-    });
+    };
+    await raiseIncident(context, finding, `UnmatchedFill_${getFillId(report)}`);
   }
 }
 
