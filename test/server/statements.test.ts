@@ -2,7 +2,7 @@ import { getContracts } from '@phusa/backend/store/collections';
 import { beforeAll, describe, expect, test } from 'vitest';
 import { buildContract } from '../../core/test/builders';
 import { createSampleUser } from '../../dev/accounts/createSampleUser';
-import { commitPostings } from '../support/ledger';
+import { buildPnlPosting, commitPostings } from '../support/ledger';
 import { drainGateway, listTestContract, setMarket } from '../support/market';
 import { createIsolatedContext } from '../support/stack';
 import { readBalance, withdraw } from '../support/transfers';
@@ -102,9 +102,8 @@ describe('with entries on both sides of a period', () => {
     for (const contract of [CORN, MICRO_CORN]) {
       await getContracts(context.db).doc(contract.symbol).set(buildContract(contract));
     }
-    for (const [time, { symbol }, amountVnd] of RESULTS) {
-      const createdAt = Date.parse(`${time}+07:00`);
-      await commitPostings(context, user, [{ kind: 'RealisedPnl', sourceId: 'fill', symbol, amountVnd, createdAt }]);
+    for (const [time, contract, amountVnd] of RESULTS) {
+      await commitPostings(context, user, [buildPnlPosting(contract, time, amountVnd)]);
     }
     call = createInProcessClient(context, user);
     statement = await call('getStatement', PERIOD);

@@ -14,3 +14,9 @@ export function commitPostings({ db }, user, postings) {
     return { account, ledgerEntries, result: undefined };
   });
 }
+
+/** `vietnamTime` is an ISO date and time without an offset. */
+export function buildPnlPosting({ symbol }, vietnamTime, amountVnd) {
+  const createdAt = Date.parse(`${vietnamTime}+07:00`);
+  return { kind: 'RealisedPnl', sourceId: 'fill', symbol, amountVnd, createdAt };
+}
