@@ -21,7 +21,7 @@ test('a custom period shows its own balances and daily results', async ({ page }
   await signIn(page, user);
   await openAccountScreen(page, 'Statement');
 
-  await page.getByRole('button', { name: /^Choose dates/ }).tap();
+  await page.getByRole('button', { name: /Change$/ }).tap();
   await getButton(page, 'Previous month').tap();
   await page.getByRole('checkbox', { name: /^20 / }).tap();
   await page.getByRole('checkbox', { name: /^10 / }).tap();

@@ -93,6 +93,17 @@ describe('a deposit that staff confirm', () => {
     expect(await readBalance(user)).toBe(AMOUNT_VND);
   });
 
+  test('accounts for only one of two equal rows from the feed', async () => {
+    const user = await createTestUser();
+    const transfer = await buildOwnTransfer(user, AMOUNT_VND);
+    await confirmDeposit(user);
+    const firstId = await createUnmatchedDeposit(transfer);
+    const secondId = await createUnmatchedDeposit(transfer);
+    await staff.call('dismissDeposit', { id: firstId });
+
+    await expect(staff.call('dismissDeposit', { id: secondId })).rejects.toMatchObject({ code: 'NotDuplicate' });
+  });
+
   test('does not hide another client’s transfer with that reference', async () => {
     const [user, sender] = await Promise.all([createTestUser(), createTestUser()]);
     const { id } = await confirmDeposit(user);
@@ -170,7 +181,7 @@ describe('an unmatched deposit', () => {
     const id = await createUnmatchedDeposit();
 
     await expect(staff.call('dismissDeposit', { id })).rejects.toMatchObject({
-      code: 'InvalidRequest',
+      code: 'NotDuplicate',
     });
   });
 });

@@ -16,6 +16,7 @@ import { getUsers } from '../store/collections';
 import { retryOnConflict } from '../store/retryOnConflict';
 import { getBankTransactions } from './collections';
 import { creditDeposit } from './creditDeposit';
+import { pairDuplicate } from './pairDuplicate';
 
 type Resolution = {
   action: CallableName;
@@ -116,11 +117,8 @@ async function writeResolution(
   if (userId === staff.id) {
     throw new Refusal('SelfApproval');
   }
-  if (changes.status === 'Dismissed' && reviewReason !== 'PossibleDuplicate') {
-    throw new Refusal('InvalidRequest', {
-      field: 'id',
-      problem: `Only a PossibleDuplicate can be dismissed, got ${reviewReason}`,
-    });
+  if (changes.status === 'Dismissed') {
+    await pairDuplicate(context.db, batch, stored);
   }
   batch.update(snapshot.ref, changes, { lastUpdateTime: snapshot.updateTime });
   writeAuditEntry(context, batch, {

@@ -12,6 +12,7 @@ import { ROLES } from './types';
 export type StaffRefusalCode =
   | 'SelfApproval'
   | 'AlreadyHandled'
+  | 'NotDuplicate'
   | 'AlreadyExists'
   | 'StaleEdit'
   | 'UnknownPhone'

@@ -1,7 +1,7 @@
 import { DAY_MS, type EpochMs, HOUR_MS, type IsoDate } from '../units';
 import type { StatementPeriod } from './types';
 
-export const PERIOD_PRESETS = ['today', 'last7Days', 'last30Days', 'thisMonth', 'lastMonth', 'thisYear'] as const;
+export const PERIOD_PRESETS = ['today', 'last30Days', 'thisMonth', 'lastMonth', 'thisYear'] as const;
 
 export type PeriodPreset = (typeof PERIOD_PRESETS)[number];
 
@@ -32,8 +32,6 @@ export function getPresetPeriod(preset: PeriodPreset, now: EpochMs): StatementPe
   switch (preset) {
     case 'today':
       return { from: today, to: today };
-    case 'last7Days':
-      return { from: getVietnamDate(now - 6 * DAY_MS), to: today };
     case 'last30Days':
       return { from: getVietnamDate(now - 29 * DAY_MS), to: today };
     case 'thisMonth':

@@ -8,16 +8,18 @@ export const bankReferenceSchema = z
   .regex(/^[ -~]{1,64}$/)
   .regex(/[A-Za-z0-9]/);
 
-/**
- * Returns a transaction, Unmatched by default. Its id is the reference without case, spaces
- * and punctuation, which differ between a bank's statement and its feed.
- */
+/** Drops case, spaces and punctuation, which differ between a bank's statement and its feed. */
+export function getBankTransactionId(bankReference: string): string {
+  return bankReference.toUpperCase().replace(/[^A-Z0-9]/g, '');
+}
+
+/** Returns a transaction, Unmatched by default. */
 export function createBankTransaction(
   fields: Pick<BankTransaction, 'bankReference' | 'amountVnd' | 'userId' | 'createdAt'> &
     Partial<BankTransaction>,
 ): BankTransaction {
   return {
-    id: fields.bankReference.toUpperCase().replace(/[^A-Z0-9]/g, ''),
+    id: getBankTransactionId(fields.bankReference),
     memo: '',
     senderName: null,
     senderAccountNumber: null,

@@ -21,6 +21,7 @@ export const en = {
     OffTick: 'Entry, stop and target must be multiples of the contract’s tick size.',
     WrongSide:
       'A Buy needs its stop below the entry and its target above. A Sell needs the opposite.',
+    NotDuplicate: 'No earlier deposit accounts for this money. Assign it or return it.',
     SelfApproval: 'You cannot act on your own account or money. Ask a colleague.',
     AlreadyHandled: 'This has already been done, perhaps by a colleague. Check the list.',
     AlreadyExists: 'This already exists, so nothing was saved. Edit the existing one instead.',
@@ -117,6 +118,7 @@ export const vi: typeof en = {
     OffTick: 'Giá vào lệnh, cắt lỗ và mục tiêu phải là bội số của bước giá.',
     WrongSide:
       'Lệnh Mua cần giá cắt lỗ thấp hơn và mục tiêu cao hơn giá vào lệnh. Lệnh Bán thì ngược lại.',
+    NotDuplicate: 'Khoản này không trùng với khoản nộp nào trước đó. Hãy ghi có hoặc hoàn trả.',
     SelfApproval: 'Bạn không thể tự xử lý tài khoản hay tiền của mình. Hãy nhờ đồng nghiệp.',
     AlreadyHandled: 'Việc này đã được thực hiện, có thể bởi đồng nghiệp. Hãy xem lại danh sách.',
     AlreadyExists: 'Mục này đã tồn tại nên chưa có gì được lưu. Hãy sửa mục hiện có.',

@@ -6,8 +6,8 @@ import { useTranslation } from 'react-i18next';
 import { useSession } from '../../store/session';
 import ErrorNotice from '../common/ErrorNotice';
 import ListRow from '../common/ListRow';
+import RadioRow from '../common/RadioRow';
 import Sheet from '../common/Sheet';
-import RadioRow from './RadioRow';
 
 /** Each language is named in itself, so a user can find it from any other. */
 const LANGUAGE_NAMES: Record<Locale, string> = { vi: 'Tiếng Việt', en: 'English' };

@@ -6,7 +6,7 @@ import Touchable from './Touchable';
 
 type Props<Value> = {
   tabs: ReadonlyArray<{ value: Value; label: string }>;
-  value: Value;
+  value: Value | null;
   onChange: (value: Value) => void;
   /** Shares the width among the tabs. */
   isSpread?: boolean;

@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStatementExport } from '../../api/statement';
 import { useFormatters } from '../../i18n/useFormatters';
-import RadioRow from '../account/RadioRow';
 import AppText from '../common/AppText';
 import Button from '../common/Button';
 import ErrorNotice from '../common/ErrorNotice';
 import FactRow from '../common/FactRow';
+import RadioRow from '../common/RadioRow';
 import Sheet from '../common/Sheet';
 import { formatPeriod } from './statementDates';
 

@@ -5,7 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormatters } from '../../i18n/useFormatters';
 import { spacing } from '../../theme';
-import Button from '../common/Button';
+import AppText from '../common/AppText';
+import Card from '../common/Card';
+import ListRow from '../common/ListRow';
 import UnderlineTabs from '../common/UnderlineTabs';
 import DateRangeSheet from './DateRangeSheet';
 import { formatPeriod } from './statementDates';
@@ -23,9 +25,7 @@ export default function PeriodPicker({ choice, period, onChange }: Props): React
   const { t } = useTranslation('statement');
   const formatters = useFormatters();
   const [isCalendarOpen, setIsCalendarOpen] = useState(false);
-  const dates = formatPeriod(period, formatters);
-  const tabs = [...PERIOD_PRESETS, 'custom' as const].map(value => ({
-    value,
+  const tabs = PERIOD_PRESETS.map(value => ({ value,
     label: t(`periods.${value}`),
   }));
 
@@ -38,17 +38,17 @@ export default function PeriodPicker({ choice, period, onChange }: Props): React
     <View style={styles.picker}>
       <UnderlineTabs
         tabs={tabs}
-        value={typeof choice === 'string' ? choice : 'custom'}
-        onChange={value => (value === 'custom' ? setIsCalendarOpen(true) : onChange(value))}
+        value={typeof choice === 'string' ? choice : null}
+        onChange={onChange}
       />
-      <Button
-        kind="secondary"
-        isCompact
-        icon={CalendarDays}
-        label={dates}
-        accessibilityLabel={`${t('calendar.title')}: ${dates}`}
-        onPress={() => setIsCalendarOpen(true)}
-      />
+      <Card style={styles.dates}>
+        <ListRow
+          icon={CalendarDays}
+          label={formatPeriod(period, formatters)}
+          trailing={<AppText variant="label" tone="gold">{t('calendar.open')}</AppText>}
+          onPress={() => setIsCalendarOpen(true)}
+        />
+      </Card>
       {isCalendarOpen ? (
         <DateRangeSheet
           initialRange={period}
@@ -62,4 +62,5 @@ export default function PeriodPicker({ choice, period, onChange }: Props): React
 
 const styles = StyleSheet.create({
   picker: { gap: spacing.xs },
+  dates: { paddingVertical: 0 },
 });

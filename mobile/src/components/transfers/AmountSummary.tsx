@@ -8,7 +8,7 @@ type Props = { amount: string; caption: string; tone?: Tone; badge?: ReactNode }
 /** The centred figure at the top of a receipt. */
 export default function AmountSummary({ amount, caption, tone, badge }: Props): ReactElement {
   return (
-    <View aria-live="polite" style={styles.summary}>
+    <View aria-live="polite" testID="amount-summary" style={styles.summary}>
       {badge}
       <AppText variant="title" tone={tone} align="center">
         {amount}

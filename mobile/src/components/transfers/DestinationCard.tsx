@@ -5,10 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useErrorMessage } from '../../i18n/useErrorMessage';
 import { useRootNavigation } from '../../navigation/useRootNavigation';
-import RadioRow from '../account/RadioRow';
 import Button from '../common/Button';
 import Card from '../common/Card';
 import Notice from '../common/Notice';
+import RadioRow from '../common/RadioRow';
 import { formatDestination } from './transferDisplay';
 
 type Props = {

@@ -13,6 +13,7 @@ import Tag from '../common/Tag';
 import AmountSummary from './AmountSummary';
 import { formatTransferAmount, STATUS_TONES } from './transferDisplay';
 import TransferFacts from './TransferFacts';
+import WithdrawalProgress from './WithdrawalProgress';
 
 type Props = { transfer: Transfer };
 
@@ -32,6 +33,7 @@ export default function TransferDetails({ transfer: storedTransfer }: Props): Re
         caption={t(`statusHints.${status}`)}
         badge={<Tag label={t(`statuses.${status}`)} tone={STATUS_TONES[status]} />}
       />
+      {status === 'Requested' || status === 'Processing' ? <WithdrawalProgress status={status} /> : null}
       <View>
         <TransferFacts transfer={transfer} />
         <FactRow label={t('facts.createdAt')} value={formatDateTime(createdAt)} />

@@ -3,15 +3,14 @@ export const en = {
   subtitle: 'In Vietnam time',
   periods: {
     today: 'Today',
-    last7Days: '7 days',
     last30Days: '30 days',
     thisMonth: 'This month',
     lastMonth: 'Last month',
     thisYear: 'This year',
-    custom: 'Custom',
   },
   calendar: {
     title: 'Choose dates',
+    open: 'Change',
     pickFirst: 'Tap the first day, then the last.',
     pickLast: 'Now tap the last day.',
     monthPattern: 'MMMM yyyy',
@@ -75,15 +74,14 @@ export const vi: typeof en = {
   subtitle: 'Theo giờ Việt Nam',
   periods: {
     today: 'Hôm nay',
-    last7Days: '7 ngày',
     last30Days: '30 ngày',
     thisMonth: 'Tháng này',
     lastMonth: 'Tháng trước',
     thisYear: 'Năm nay',
-    custom: 'Tùy chọn',
   },
   calendar: {
     title: 'Chọn khoảng ngày',
+    open: 'Đổi ngày',
     pickFirst: 'Chạm vào ngày bắt đầu, rồi ngày kết thúc.',
     pickLast: 'Tiếp theo, chạm vào ngày kết thúc.',
     monthPattern: "'Tháng' M/yyyy",

@@ -5,7 +5,7 @@ export const en: Record<TransferRefusalCode, string> = {
   ExceedsBalance:
     'Profit on open positions can be withdrawn once you close them. You can withdraw up to {{withdrawableVnd, vnd}}.',
   DepositsUnavailable: 'Deposits are not available at the moment. Please try again later.',
-  BankLinkUnverified: 'This bank account is not verified yet.',
+  BankLinkUnverified: 'This bank account has not been verified.',
   BankLinkTooNew:
     'For your safety, this new bank account can receive money from {{usableAt, timestamp}}.',
   NotCancellable: 'We have already started to pay this withdrawal, so it cannot be cancelled.',

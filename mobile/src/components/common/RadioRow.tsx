@@ -1,8 +1,8 @@
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ComponentProps, ReactElement } from 'react';
-import Icon from '../common/Icon';
-import ListRow from '../common/ListRow';
+import Icon from './Icon';
+import ListRow from './ListRow';
 
 type Props = Pick<ComponentProps<typeof ListRow>, 'label' | 'hint' | 'icon' | 'onPress'> & {
   isSelected: boolean;
