@@ -1,6 +1,7 @@
-import { HOUR_MS, parseSessions } from '@phusa/core';
+import { getQuoteDetails } from '@phusa/backend/market/readMarket';
+import { DAY_MS, HOUR_MS, parseSessions } from '@phusa/core';
 import { listTestContract, setMarket } from '../support/market';
-import { runCommand } from '../support/stack';
+import { getContext, runCommand } from '../support/stack';
 import { createTestUser } from '../support/users';
 import { expect, test } from './support/fixtures';
 import { listNextMonth, openContract } from './support/markets';
@@ -50,6 +51,20 @@ test('a halt disables Buy and Sell with the reason, until it ends', async ({ pag
   await expect(buyButton).toBeEnabled();
 });
 
+test('a closed market gives its next open in local time, and still takes orders', async ({
+  page,
+}) => {
+  const { symbol } = await openNewContract(page);
+  await runCommand('setSessionOpen', { symbol, isOpen: false });
+  // The simulated exchange has no schedule for a session that was closed by hand.
+  const midnightUtc = (Math.floor(Date.now() / DAY_MS) + 2) * DAY_MS;
+  await getQuoteDetails(getContext().db).doc(symbol).update({ sessionChangesAt: midnightUtc });
+
+  await expect(page.getByText('Market closed')).toBeVisible();
+  await expect(page.getByText(/^Opens \w{3} 07:00$/)).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Buy', exact: true })).toBeEnabled();
+});
+
 test('a contract in its last days counts down and leads to the next month', async ({ page }) => {
   const contract = await openNewContract(page, { longCloseBy: Date.now() + 60 * HOUR_MS });
   const nextMonth = await listNextMonth(contract);
@@ -64,5 +79,5 @@ test('the Chart button opens the Chart tab on this contract', async ({ page }) =
   const { symbol } = await openNewContract(page);
   await page.getByRole('button', { name: 'Chart', exact: true }).tap();
   await expect(page.getByRole('tab', { name: 'Chart', selected: true })).toBeVisible();
-  await expect(page.getByText(symbol).filter({ visible: true })).toBeVisible();
+  await expect(page.getByRole('button', { name: `${symbol}, change contract` })).toBeVisible();
 });

@@ -19,10 +19,11 @@ import { getWatchlistStream } from './market';
 export type Watchlist = {
   /** Undefined until loaded. A starred month that has run out is replaced by the next one. */
   watchedContracts: Contract[] | undefined;
-  /** False without a connection, because a queued write would be lost when the app closes. */
-  isEditable: boolean;
-  /** False for a month whose star would roll to a later one at once. */
-  canWatch: (contract: Contract) => boolean;
+  /**
+   * False without a connection, because a queued write is lost when the app closes,
+   * and for a month whose star would roll to a later one at once.
+   */
+  canToggleWatched: (contract: Contract) => boolean;
   toggleWatched: (contract: Contract) => void;
   saveError: unknown;
 };
@@ -52,13 +53,14 @@ export function useWatchlist(): Watchlist {
   }
 
   const { mutate, error } = useMutation({ mutationFn: toggleWatched });
+  const isConnected = isOnline && items !== undefined && !isFromDevice;
   return {
     watchedContracts: useMemo(
       () => items && listWatchedContracts(contracts, items, now),
       [contracts, items, now],
     ),
-    isEditable: isOnline && items !== undefined && !isFromDevice,
-    canWatch: contract => resolveWatchedContract(contracts, contract.symbol, now) === contract,
+    canToggleWatched: contract =>
+      isConnected && resolveWatchedContract(contracts, contract.symbol, now) === contract,
     toggleWatched: mutate,
     saveError: error,
   };

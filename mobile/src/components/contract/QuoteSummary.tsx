@@ -1,4 +1,4 @@
-import type { Contract, MarketStatus } from '@phusa/core';
+import { type Contract, DAY_MS, type MarketStatus } from '@phusa/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -58,13 +58,17 @@ function NextSessionChange({
   isOpen: boolean;
 }): ReactElement | null {
   const { t } = useTranslation('contract');
-  const { formatTime } = useFormatters();
+  const { formatDate, formatTime } = useFormatters();
   const now = useCurrentMinute();
   const changesAt = useQuoteDetail(symbol).data?.sessionChangesAt ?? null;
   if (changesAt === null || changesAt <= now) {
     return null;
   }
-  const time = `${t(`weekdays.${getLocalWeekday(changesAt)}`)} ${formatTime(changesAt)}`;
+  const isWeekdayUnambiguous = changesAt - now < 6 * DAY_MS;
+  const day = isWeekdayUnambiguous
+    ? t(`weekdays.${getLocalWeekday(changesAt)}`)
+    : formatDate(changesAt);
+  const time = `${day} ${formatTime(changesAt)}`;
   return <AppText variant="caption">{t(isOpen ? 'closesAt' : 'opensAt', { time })}</AppText>;
 }
 

@@ -27,7 +27,8 @@ export default function MarketBrowser({
   const { formatProductName } = useFormatters();
   const now = useCurrentMinute();
   const listing = useContracts();
-  const { watchedContracts, isEditable, toggleWatched, saveError } = useWatchlist();
+  const watchlist = useWatchlist();
+  const { watchedContracts, saveError } = watchlist;
   const contracts = useMemo(
     () => sortForDisplay(listing.data ?? [], formatProductName),
     [listing.data, formatProductName],
@@ -57,9 +58,8 @@ export default function MarketBrowser({
         // A new filter starts a new list, scrolled to its top.
         key={`${category}:${budgetVnd}:${query}`}
         sections={sections}
-        watchedContracts={watchedContracts}
+        watchlist={watchlist}
         onSelect={onSelect}
-        onToggleWatched={isEditable ? toggleWatched : null}
       />
     </View>
   );

@@ -1,8 +1,9 @@
 import type { Contract } from '@phusa/core';
 import { FlashList } from '@shopify/flash-list';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import type { Watchlist } from '../../api/watchlist';
 import { colors, radii, spacing } from '../../theme';
 import AppText from '../common/AppText';
 import Row from '../common/Row';
@@ -11,10 +12,8 @@ import type { MarketSection } from './marketSections';
 
 type Props = {
   sections: MarketSection[];
-  watchedContracts: Contract[] | undefined;
+  watchlist: Watchlist;
   onSelect: (contract: Contract) => void;
-  /** Null disables the stars. */
-  onToggleWatched: ((contract: Contract) => void) | null;
 };
 
 /** A section is drawn as a card, but is split into items so that its rows are recycled. */
@@ -23,12 +22,9 @@ type ListItem = { key: string } & (
   | { kind: 'contract'; contract: Contract; section: MarketSection }
 );
 
-function MarketList({
-  sections,
-  watchedContracts,
-  onSelect,
-  onToggleWatched,
-}: Props): ReactElement {
+export default function MarketList({ sections, watchlist, onSelect }: Props): ReactElement {
+  const { watchedContracts, canToggleWatched, toggleWatched } = watchlist;
+
   function renderItem({ item }: { item: ListItem }): ReactElement {
     switch (item.kind) {
       case 'header':
@@ -47,7 +43,7 @@ function MarketList({
               contract={item.contract}
               isWatched={watchedContracts?.includes(item.contract) ?? false}
               onSelect={onSelect}
-              onToggleWatched={onToggleWatched}
+              onToggleWatched={canToggleWatched(item.contract) ? toggleWatched : null}
             />
           </View>
         );
@@ -66,8 +62,6 @@ function MarketList({
     />
   );
 }
-
-export default memo(MarketList);
 
 function SectionHeader({
   id,

@@ -56,14 +56,14 @@ function ContractDetail({
   navigation,
 }: Pick<Props, 'navigation'> & { contract: Contract }): ReactElement {
   const { formatProductName } = useFormatters();
-  const { watchedContracts, isEditable, canWatch, toggleWatched, saveError } = useWatchlist();
+  const { watchedContracts, canToggleWatched, toggleWatched, saveError } = useWatchlist();
   const showMonth = (symbol: string): void => navigation.setParams({ symbol });
 
   const star = (
     <StarButton
       contract={contract}
       isWatched={watchedContracts?.includes(contract) ?? false}
-      onToggle={isEditable ? toggleWatched : null}
+      onToggle={canToggleWatched(contract) ? toggleWatched : null}
     />
   );
   const header = (
@@ -71,7 +71,7 @@ function ContractDetail({
       title={formatProductName(contract)}
       subtitle={`${contract.symbol} · ${contract.exchange}`}
       onBack={navigation.goBack}
-      actions={canWatch(contract) ? star : null}
+      actions={star}
     />
   );
 
