@@ -23,7 +23,7 @@ export default function PlotSurface({ tile, onScroll }: Props): ReactElement {
       accessible
       collapsable={false}
       role="img"
-      aria-label={t('plot.summary', { count: lastIndex - firstIndex + 1, from, to })}
+      aria-label={t('plot.summary', { candleCount: lastIndex - firstIndex + 1, from, to })}
       accessibilityActions={[
         { name: 'showEarlier', label: t('plot.showEarlier') },
         { name: 'showLater', label: t('plot.showLater') },

@@ -11,8 +11,7 @@ export const en = {
     hint: 'Charts appear here as soon as contracts are listed.',
   },
   plot: {
-    summary_one: 'Price chart, {{count}} candle from {{from}} to {{to}}',
-    summary_other: 'Price chart, {{count}} candles from {{from}} to {{to}}',
+    summary: 'Price chart from {{from}} to {{to}}. Candles shown: {{candleCount}}',
     showEarlier: 'Show earlier candles',
     showLater: 'Show later candles',
   },
@@ -67,8 +66,7 @@ export const vi: typeof en = {
     hint: 'Biểu đồ sẽ hiện ngay khi có hợp đồng được niêm yết.',
   },
   plot: {
-    summary_one: 'Biểu đồ giá, {{count}} nến từ {{from}} đến {{to}}',
-    summary_other: 'Biểu đồ giá, {{count}} nến từ {{from}} đến {{to}}',
+    summary: 'Biểu đồ giá từ {{from}} đến {{to}}. Số nến hiển thị: {{candleCount}}',
     showEarlier: 'Xem các nến trước',
     showLater: 'Xem các nến sau',
   },

@@ -1,0 +1,54 @@
+import { buildAmendRequest } from '../../src/chart/amendment';
+import { listPriceLines, separateLabels } from '../../src/chart/priceLines';
+
+const buildOrder = overrides => ({
+  id: 'a',
+  symbol: 'KCEH27',
+  side: 'Sell',
+  price: null,
+  trigger: null,
+  trailPeak: null,
+  ...overrides,
+});
+
+test("the lines are the contract's position, priced orders and alerts, highest first", () => {
+  const lines = listPriceLines('KCEH27', {
+    position: { netQty: 2, avgPrice: 10.5 },
+    orders: [
+      buildOrder({ id: 'limit', price: 0 }),
+      buildOrder({ id: 'stop', trigger: -5 }),
+      buildOrder({ id: 'market' }),
+      buildOrder({ id: 'other', symbol: 'ZCEH27', price: 7 }),
+    ],
+    alerts: [
+      { id: 'high', symbol: 'KCEH27', price: 20 },
+      { id: 'other', symbol: 'ZCEH27', price: 7 },
+    ],
+  });
+  expect(lines.map(line => line.key)).toEqual(['alert/high', 'position', 'order/limit', 'order/stop']);
+});
+
+test('a flat position has no line', () => {
+  const position = { netQty: 0, avgPrice: 0 };
+  expect(listPriceLines('KCEH27', { position, orders: [], alerts: [] })).toEqual([]);
+});
+
+test.each([
+  ['distant labels stay', [20, 80], [20, 80]],
+  ['close labels part', [20, 25], [20, 50]],
+  ['labels above the pane enter it', [-500, -400], [0, 30]],
+  ['labels below the pane enter it', [400, 500], [70, 100]],
+  ['too many labels share the height', [0, 0, 0, 0, 0], [0, 25, 50, 75, 100]],
+])('%s', (_name, positions, expected) => {
+  expect(separateLabels(positions, 0, 100, 30)).toEqual(expected);
+});
+
+test.each([
+  [{ type: 'Limit' }, { price: 186.5 }],
+  [{ type: 'StopLoss' }, { trigger: 186.5 }],
+  [{ type: 'TakeProfit' }, { trigger: 186.5 }],
+  [{ type: 'TrailingStop', side: 'Sell', trailPeak: 3740 }, { trailDistance: 0.5 }],
+  [{ type: 'TrailingStop', side: 'Buy', trailPeak: 3727 }, { trailDistance: 0.15 }],
+])('moving the line of %o to 186.50 requests %o', (overrides, expected) => {
+  expect(buildAmendRequest(buildOrder(overrides), 3730, 0.05)).toEqual({ id: 'a', ...expected });
+});
