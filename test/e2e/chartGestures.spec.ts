@@ -1,7 +1,7 @@
 import { TIMEFRAME_MS } from '@phusa/core';
 import { listTestContract } from '../support/market';
 import { createTestUser } from '../support/users';
-import { buildWave, dragBy, getPlot, openChart, readVisibleRange, storeHistory } from './support/chart';
+import { buildWave, dragAcrossPlot, getPlot, openChart, readVisibleRange, storeHistory } from './support/chart';
 import { expect, test } from './support/fixtures';
 import { dragFingers, getCenter } from './support/touch';
 
@@ -40,7 +40,7 @@ test('a pinch zooms around the fingers', async ({ page }) => {
 test('a fling travels further than the finger, and back-to-live returns', async ({ page }) => {
   const before = await readVisibleRange(page);
   const draggedCandleCount = 30;
-  await dragBy(getPlot(page), { x: draggedCandleCount * 6 }, { isFling: true });
+  await dragAcrossPlot(page, 50, 50 + draggedCandleCount * 6);
   await pollRange(page, range => (before.endTime - range.endTime) / CANDLE_MS).toBeGreaterThan(
     draggedCandleCount + 5,
   );
@@ -52,22 +52,18 @@ test('a fling travels further than the finger, and back-to-live returns', async 
 
 test('panning loads older history, back to the first candle', async ({ page }) => {
   const { endTime } = await readVisibleRange(page);
-  const { y } = await getCenter(getPlot(page));
   await pinchPlot(page, 190, 320, 40);
   await expect(async () => {
-    await dragFingers(page, [{ from: { x: 12, y }, to: { x: 388, y } }]);
+    await dragAcrossPlot(page, 40, 380);
     expect((await readVisibleRange(page)).startTime).toBe(endTime - 1099 * CANDLE_MS);
   }).toPass({ intervals: [0] });
 });
 
 test('a long press shows a crosshair that follows the finger, and a tap hides it', async ({ page }) => {
   const before = await readVisibleRange(page);
-  const { y } = await getCenter(getPlot(page));
   // The live candle is 13 points from the price axis, and each candle is 6 points wide.
   const tenCandlesAgoX = (await page.getByTestId('last-price-tag').boundingBox()).x - 13 - 60;
-  await dragFingers(page, [{ from: { x: 100, y }, to: { x: tenCandlesAgoX, y } }], {
-    beforeMove: () => expect(page.getByTestId('candle-details')).toBeVisible(),
-  });
+  await dragAcrossPlot(page, 100, tenCandlesAgoX, () => expect(page.getByTestId('candle-details')).toBeVisible());
 
   await expect(page.getByTestId('candle-details')).toHaveText(
     '5 Jan 2026 09:30 Open 188.95 High 189.10 Low 188.85 Close 189.00 Change +0.03% Volume 110',

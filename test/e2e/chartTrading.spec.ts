@@ -2,10 +2,10 @@ import { getOrders } from '@phusa/backend/store/collections';
 import { listTestContract, setMarket } from '../support/market';
 import { getContext } from '../support/stack';
 import { createTestUser } from '../support/users';
-import { buildWave, dragBy, openChart, storeHistory } from './support/chart';
+import { buildWave, openChart, storeHistory } from './support/chart';
 import { expect, test } from './support/fixtures';
 import { getConfirmButton } from './support/ticket';
-import { getCenter } from './support/touch';
+import { dragFingers, getCenter } from './support/touch';
 
 async function openChartWithOrder(page, terms) {
   const contract = await listTestContract();
@@ -19,7 +19,8 @@ async function openChartWithOrder(page, terms) {
 /** Drags `line` to the height of the axis label `priceText`. */
 async function dragLineToPrice(line, priceText) {
   const label = line.page().getByTestId('axis-label').getByText(priceText);
-  await dragBy(line, { y: (await getCenter(label)).y - (await getCenter(line)).y });
+  const from = await getCenter(line);
+  await dragFingers(line.page(), [{ from, to: { ...from, y: (await getCenter(label)).y } }]);
 }
 
 test('dragging the line of a Limit order amends it after a confirmation', async ({ page }) => {
@@ -43,7 +44,7 @@ test('a refused amendment puts the line back and says why', async ({ page }) => 
   await expect(line).toContainText('188.00');
   await page.getByRole('button', { name: 'Confirm change' }).tap();
 
-  await expect(page.getByRole('alert')).toContainText('REFUSALTEXT');
+  await expect(page.getByRole('alert')).toContainText('wrong side of the price');
   await expect(line).toContainText('185.25');
   const lastPriceY = (await getCenter(page.getByTestId('last-price-tag'))).y;
   expect((await getCenter(line)).y).toBeGreaterThan(lastPriceY);

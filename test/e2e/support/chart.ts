@@ -4,10 +4,13 @@ import { getContext } from '../../support/stack';
 import { expect } from './fixtures';
 import { openContract } from './markets';
 import { signIn } from './signIn';
-import { dragFingers, getCenter } from './touch';
+import { getCenter } from './touch';
 
 /** 12:00 on 5 January 2026 in Vietnam. A trade made by a test always opens a later candle. */
 const LAST_CANDLE_TIME = Date.parse('2026-01-05T05:00Z');
+
+const MOVE_COUNT = 8;
+const FRAME_MS = 16;
 
 /** Returns candles that swing between 185 and 189 and end at 187. */
 export function buildWave(count, timeframe = '15m') {
@@ -45,9 +48,29 @@ export async function readVisibleRange(page) {
   return { startTime, endTime, candleCount: Number(candleCount) };
 }
 
-export async function dragBy(locator, { x = 0, y = 0 }, options = {}) {
-  const from = await getCenter(locator);
-  await dragFingers(locator.page(), [{ from, to: { x: from.x + x, y: from.y + y } }], options);
+/**
+ * Drags one finger across the plot. Unlike `dragFingers`, it does not depend on the machine's
+ * speed: the first move is sent with the touch, so it is no long press unless `waitForLongPress`
+ * is given, and the events carry their own times, a frame apart.
+ */
+export async function dragAcrossPlot(page, fromX, toX, waitForLongPress = null) {
+  const { y } = await getCenter(getPlot(page));
+  const cdp = await page.context().newCDPSession(page);
+  const startTime = Date.now() - MOVE_COUNT * FRAME_MS;
+  const sendTouch = (type, step) =>
+    cdp.send('Input.dispatchTouchEvent', {
+      type,
+      touchPoints: type === 'touchEnd' ? [] : [{ x: fromX + ((toX - fromX) * step) / MOVE_COUNT, y }],
+      timestamp: (startTime + step * FRAME_MS) / 1000,
+    });
+
+  const touchStart = sendTouch('touchStart', 0);
+  await waitForLongPress?.();
+  for (let step = 1; step <= MOVE_COUNT; step += 1) {
+    await Promise.all([touchStart, sendTouch('touchMove', step)]);
+  }
+  await sendTouch('touchEnd', MOVE_COUNT);
+  await cdp.detach();
 }
 
 export async function enableIndicators(page, names) {

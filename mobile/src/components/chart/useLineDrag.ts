@@ -19,13 +19,16 @@ export function useLineDrag(
 ): LineDrag {
   const { y, height } = usePaneScale();
   const draggedPrice = useSharedValue<Ticks | null>(null);
-  const startY = useSharedValue(0);
+  const offsetFromFinger = useSharedValue(0);
   const gesture = usePanGesture({
     enabled: isEnabled,
     minDistance: MIN_DRAG_DISTANCE,
-    onActivate: () => startY.set(clamp(projectValue(readProjection(y), price), 0, height)),
+    onBegin: event => {
+      const lineY = clamp(projectValue(readProjection(y), price), 0, height);
+      offsetFromFinger.set(lineY - event.absoluteY);
+    },
     onUpdate: event => {
-      const lineY = clamp(startY.get() + event.translationY, 0, height);
+      const lineY = clamp(event.absoluteY + offsetFromFinger.get(), 0, height);
       draggedPrice.set(Math.round(unprojectPoint(readProjection(y), lineY)));
     },
     onDeactivate: event => {
