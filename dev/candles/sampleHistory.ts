@@ -52,11 +52,13 @@ function generateStepCandles({ seed, steps, liveCandles, endPrice }: HistoryOpti
   };
   let totalReturn = 0;
   const cumulativeReturns = steps.map(step => (totalReturn += drawReturn(step)));
+  let totalMs = 0;
+  const cumulativeMs = steps.map(step => (totalMs += TIMEFRAME_MS[step.timeframe]));
   const startPrice = liveCandles['1m']?.c ?? endPrice;
 
   /** The walk without its drift, around the straight line from `startPrice` to `endPrice`. */
   function getPriceAfter(stepCount: number): Ticks {
-    const progress = stepCount / steps.length;
+    const progress = (cumulativeMs[stepCount - 1] ?? 0) / totalMs;
     const deviation = (cumulativeReturns[stepCount - 1] ?? 0) - totalReturn * progress;
     return Math.round((startPrice + (endPrice - startPrice) * progress) * Math.exp(deviation));
   }
@@ -66,8 +68,15 @@ function generateStepCandles({ seed, steps, liveCandles, endPrice }: HistoryOpti
     const c = getPriceAfter(index + 1);
     const drawWick = (): Ticks => Math.round(Math.abs((c * drawReturn(step)) / 2));
     const meanLots = (MEAN_LOTS_PER_MINUTE * TIMEFRAME_MS[step.timeframe]) / MINUTE_MS;
-    const v = Math.ceil(meanLots * (0.3 + 2.1 * getRandom() ** 2));
-    return { t: step.time, o, h: Math.max(o, c) + drawWick(), l: Math.min(o, c) - drawWick(), c, v };
+    const v = Math.ceil(meanLots * (0.2 + 8 * getRandom() ** 9));
+    return {
+      t: step.time,
+      o,
+      h: Math.max(o, c) + drawWick(),
+      l: Math.min(o, c) - drawWick(),
+      c,
+      v,
+    };
   });
 }
 

@@ -42,6 +42,11 @@ test.each([
   expect(candles).toEqual(aggregates);
 });
 
+test('pinning the end price puts no trend into the recent candles', () => {
+  const minuteCandles = candlesByTimeframe['1m'];
+  expect(Math.abs(minuteCandles[0].o / 3740 - 1)).toBeLessThan(0.04);
+});
+
 test('with real hours, every minute candle is inside a session', () => {
   const contract = buildContract();
   const minuteCandles = generateCandles(time => getSessionState(contract, time))['1m'];

@@ -25,17 +25,23 @@ const RETENTION_MS: Partial<Record<Timeframe, number>> = {
   '15m': 365 * DAY_MS,
 };
 
+/** A full chunk is about 10 kB, and a commit may hold 10 MiB. */
+const MAX_CHUNKS_PER_COMMIT = 300;
+
 export const getCandleChunks = defineCollection<StoredChunk>('candles');
 
 /**
- * Merges `records` into their chunks in one commit. Idempotent, and an outdated version of a
+ * Merges `records` into their chunks. Idempotent, and an outdated version of a
  * candle never replaces a later one. Calls for the same symbol must not overlap.
  */
 export async function storeCandles(db: Firestore, records: CandleRecord[]): Promise<void> {
-  if (records.length === 0) {
-    return;
-  }
   const updates = groupByChunk(records);
+  for (let start = 0; start < updates.length; start += MAX_CHUNKS_PER_COMMIT) {
+    await commitUpdates(db, updates.slice(start, start + MAX_CHUNKS_PER_COMMIT));
+  }
+}
+
+async function commitUpdates(db: Firestore, updates: ChunkUpdate[]): Promise<void> {
   const snapshots = await db.getAll(
     ...updates.map(({ key }) => getCandleChunks(db).doc(getChunkId(key))),
   );

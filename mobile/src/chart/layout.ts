@@ -51,7 +51,12 @@ export function getChartLayout(panes: Pane[], options: LayoutOptions): ChartLayo
   function getFrame(pane: Pane): PaneFrame {
     if (pane.id === 'volume') {
       const volumeHeight = Math.round(priceHeight * VOLUME_RATIO);
-      return { top: priceHeight - volumeHeight, height: volumeHeight, insetTop: volumeHeight / 8, insetBottom: 0 };
+      return {
+        top: priceHeight - volumeHeight,
+        height: volumeHeight,
+        insetTop: volumeHeight / 8,
+        insetBottom: 0,
+      };
     }
     if (pane.id === 'price') {
       const legendHeight = Math.ceil(pane.legend.length / entriesPerLine) * lineHeight;

@@ -104,7 +104,7 @@ function buildMacdPane(closes: Float64Array): Pane {
   return {
     id: 'macd',
     plots: [createHistogramPlot(getHistogram), ...createLinePlots(lines)],
-    legend: [{ label: MACD_NAME, color: colors.secondary, getValue: getHistogram }, ...lines],
+    legend: [{ label: 'MACD', color: colors.secondary, getValue: getHistogram }, ...lines],
     minSpan: 2,
   };
 }

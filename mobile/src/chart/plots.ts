@@ -58,7 +58,9 @@ export function createHistogramPlot(getValue: ValueReader): Plot {
       const { bodyWidth } = getBarWidths(surface);
       return batchByDirection(surface, HISTOGRAM_OPACITY, index => {
         const value = getValue(bars, index);
-        const path = Number.isNaN(value) ? '' : buildColumnPath(surface, index, bodyWidth, 0, value);
+        const path = Number.isNaN(value)
+          ? ''
+          : buildColumnPath(surface, index, bodyWidth, 0, value);
         return { isUp: value >= 0, path };
       });
     },

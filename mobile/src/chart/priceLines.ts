@@ -1,4 +1,7 @@
 import type { Exposure, Order, PriceAlert } from '@phusa/core';
+import { clamp } from 'react-native-reanimated';
+import { projectValue } from './projection';
+import { getPriceTile, isLiveBarInView, type Tile } from './tile';
 
 /** A horizontal line on the price pane. `price` is in ticks, and fractional for a position. */
 export type PriceLine = { key: string; price: number } & (
@@ -27,6 +30,13 @@ export function listPriceLines(symbol: string, { position, orders, alerts }: Sou
   return lines.sort((first, second) => second.price - first.price);
 }
 
+/** A line off the scale keeps its label beside the live bar, but does not cover older candles. */
+export function isPriceLineShown(tile: Tile, price: number): boolean {
+  const { y, frame } = getPriceTile(tile);
+  const lineY = projectValue(y, price);
+  return isLiveBarInView(tile) || (lineY >= 0 && lineY <= frame.height);
+}
+
 /**
  * Moves the ascending `positions` into the range from `min` to `max` and at least
  * `preferredGap` apart, or as far apart as fits. Their order is kept.
@@ -40,11 +50,17 @@ export function separateLabels(
   'worklet';
   const count = positions.length;
   const gap = Math.min(preferredGap, (max - min) / Math.max(1, count - 1));
+  // The mean of pushing overlaps down and of pushing them up centres each cluster on its lines.
   const separated: number[] = [];
+  let pushedDown = min - gap;
   for (let index = 0; index < count; index++) {
-    const lowerBound = index === 0 ? min : separated[index - 1] + gap;
-    const upperBound = max - (count - 1 - index) * gap;
-    separated.push(Math.min(Math.max(positions[index], lowerBound), upperBound));
+    pushedDown = clamp(positions[index], pushedDown + gap, max - (count - 1 - index) * gap);
+    separated.push(pushedDown);
+  }
+  let pushedUp = max + gap;
+  for (let index = count - 1; index >= 0; index--) {
+    pushedUp = clamp(positions[index], min + index * gap, pushedUp - gap);
+    separated[index] = (separated[index] + pushedUp) / 2;
   }
   return separated;
 }

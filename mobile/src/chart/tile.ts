@@ -82,11 +82,19 @@ export function drawLiveBar(paneTile: PaneTile, bars: Bars): Drawing | null {
   return drawBars(paneTile, bars, { firstIndex: lastIndex, lastIndex }, left, right);
 }
 
+export function getPriceTile({ paneTiles }: Tile): PaneTile {
+  return paneTiles.filter(({ pane }) => pane.id === 'price')[0];
+}
+
+export function isLiveBarInView({ viewport, bars }: Tile): boolean {
+  return viewport.rightIndex >= bars.lastIndex;
+}
+
 /** Whether the live bar is in view and has grown past the edge of a pane, which then needs a new scale. */
-export function isLiveBarClipped({ viewport, paneTiles }: Tile, bars: Bars): boolean {
+export function isLiveBarClipped(tile: Tile, bars: Bars): boolean {
   return (
-    viewport.rightIndex >= bars.lastIndex &&
-    paneTiles.some(({ pane, frame, y }) => {
+    isLiveBarInView(tile) &&
+    tile.paneTiles.some(({ pane, frame, y }) => {
       const { low, high } = getBarValueRange(pane, bars, bars.lastIndex);
       const isAbove = projectValue(y, high) < frame.insetTop / 2;
       return isAbove || Math.round(projectValue(y, low)) > frame.height - frame.insetBottom / 2;

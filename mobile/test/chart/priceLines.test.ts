@@ -1,5 +1,6 @@
 import { buildAmendRequest } from '../../src/chart/amendment';
-import { listPriceLines, separateLabels } from '../../src/chart/priceLines';
+import { isPriceLineShown, listPriceLines, separateLabels } from '../../src/chart/priceLines';
+import { buildTestTile, buildWave } from './builders';
 
 const buildOrder = overrides => ({
   id: 'a',
@@ -25,7 +26,20 @@ test("the lines are the contract's position, priced orders and alerts, highest f
       { id: 'other', symbol: 'ZCEH27', price: 7 },
     ],
   });
-  expect(lines.map(line => line.key)).toEqual(['alert/high', 'position', 'order/limit', 'order/stop']);
+  expect(lines.map(line => line.key)).toEqual([
+    'alert/high',
+    'position',
+    'order/limit',
+    'order/stop',
+  ]);
+});
+
+test.each([
+  [9000, Infinity, true],
+  [9000, 200, false],
+  [4000, 200, true],
+])('a line at %d with the right edge at bar %d is shown: %s', (price, rightIndex, expected) => {
+  expect(isPriceLineShown(buildTestTile(buildWave(400), { rightIndex }), price)).toBe(expected);
 });
 
 test('a flat position has no line', () => {
@@ -35,7 +49,7 @@ test('a flat position has no line', () => {
 
 test.each([
   ['distant labels stay', [20, 80], [20, 80]],
-  ['close labels part', [20, 25], [20, 50]],
+  ['close labels part around their centre', [40, 50], [30, 60]],
   ['labels above the pane enter it', [-500, -400], [0, 30]],
   ['labels below the pane enter it', [400, 500], [70, 100]],
   ['too many labels share the height', [0, 0, 0, 0, 0], [0, 25, 50, 75, 100]],

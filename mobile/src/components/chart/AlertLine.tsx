@@ -7,11 +7,11 @@ import LineTag from './LineTag';
 
 export default function AlertLine({ contract, ...placement }: PriceLineProps): ReactElement {
   const { t } = useTranslation('chart');
-  const { formatPrice } = useFormatters();
+  const priceText = useFormatters().formatPrice(placement.price, contract.tickSize);
   return (
-    <LabelledLine tone="secondary" {...placement}>
+    <LabelledLine tone="secondary" priceText={priceText} {...placement}>
       <LineTag tone="secondary" icon={Bell} title={t('lines.alert')}>
-        {formatPrice(placement.price, contract.tickSize)}
+        {priceText}
       </LineTag>
     </LabelledLine>
   );

@@ -1,9 +1,10 @@
 import { memo, type ReactElement, type ReactNode, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
-import type { Tile } from '../../chart/tile';
+import { isLiveBarInView, type Tile } from '../../chart/tile';
 import type { Viewport } from '../../chart/viewport';
 import BackToLiveButton from './BackToLiveButton';
+import { TileContext } from './chartContexts';
 import ChartPane from './ChartPane';
 import Crosshair from './Crosshair';
 import LastPriceLine from './LastPriceLine';
@@ -29,7 +30,12 @@ function ChartCanvas({ tile, onViewportChange, children, ...callbacks }: Props):
   );
   const viewport = useAnimatedViewport(tile, bounds, onViewportChange);
   const { gesture, scrollBy } = useChartGestures(viewport, bounds, callbacks);
-  const priceOverlay = (<><LastPriceLine initialPrice={tile.bars.liveCandle.c} />{children}</>);
+  const priceOverlay = (
+    <>
+      <TileContext value={tile}>{children}</TileContext>
+      <LastPriceLine initialPrice={tile.bars.liveCandle.c} />
+    </>
+  );
   return (
     <View style={styles.canvas}>
       <TimeAxis tile={tile} x={viewport.x} />
@@ -48,9 +54,9 @@ function ChartCanvas({ tile, onViewportChange, children, ...callbacks }: Props):
         </ChartPane>
       ))}
       <Crosshair tile={tile} />
-      {tile.viewport.rightIndex < lastIndex ? (
+      {isLiveBarInView(tile) ? null : (
         <BackToLiveButton layout={layout} onPress={() => scrollBy(-Infinity)} />
-      ) : null}
+      )}
     </View>
   );
 }

@@ -3,7 +3,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useFormatters } from '../../i18n/useFormatters';
 import { spacing } from '../../theme';
 import AppText from '../common/AppText';
@@ -28,6 +28,9 @@ type Props = {
 
 const TIMEFRAME_TABS = TIMEFRAMES.map(value => ({ value, label: value }));
 
+/** A narrower landscape toolbar leaves the last price to the tag on the axis. */
+const MIN_WIDTH_FOR_PRICE = 660;
+
 export default function ChartHeader({
   contract,
   timeframe,
@@ -38,6 +41,7 @@ export default function ChartHeader({
 }: Props): ReactElement {
   const { t } = useTranslation(['chart', 'contract']);
   const { formatContractName } = useFormatters();
+  const { width } = useWindowDimensions();
   const status = useMarketStatus(contract);
   const contractButton = (
     <Touchable
@@ -64,19 +68,28 @@ export default function ChartHeader({
   const tools = (
     <>
       <View style={styles.fill}>
-        <UnderlineTabs tabs={TIMEFRAME_TABS} value={timeframe} onChange={onTimeframeChange} isSpread />
+        <UnderlineTabs
+          tabs={TIMEFRAME_TABS}
+          value={timeframe}
+          onChange={onTimeframeChange}
+          isSpread
+        />
       </View>
-      <IconButton icon={SlidersHorizontal} label={t('indicators.title')} onPress={onPressIndicators} />
+      <IconButton
+        icon={SlidersHorizontal}
+        label={t('indicators.title')}
+        onPress={onPressIndicators}
+      />
     </>
   );
 
   return isLandscape ? (
-    <Row gap="md" style={styles.toolbar}>
+    <Row gap="md" style={styles.landscapeToolbar}>
       {contractButton}
-      <LastPrice contract={contract} />
+      {width >= MIN_WIDTH_FOR_PRICE ? <LastPrice contract={contract} /> : null}
       {tools}
       <View style={styles.tradeButtons}>
-        <TradeButtons contract={contract} />
+        <TradeButtons contract={contract} isHiddenWhenLocked />
       </View>
     </Row>
   ) : (
@@ -92,7 +105,8 @@ export default function ChartHeader({
 
 const styles = StyleSheet.create({
   summary: { paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
-  toolbar: { paddingHorizontal: spacing.sm, paddingVertical: 2 },
+  toolbar: { paddingHorizontal: spacing.sm },
+  landscapeToolbar: { paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
   fill: { flex: 1 },
   tradeButtons: { width: '22%' },
 });

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { type LayoutChangeEvent, type LayoutRectangle, StyleSheet, View } from 'react-native';
 import type { ChartSettings } from '../../chart/settings';
 import { useFormatters } from '../../i18n/useFormatters';
-import { colors, radii } from '../../theme';
+import { colors, radii, spacing } from '../../theme';
 import EmptyState from '../common/EmptyState';
 import PendingState from '../common/PendingState';
 import CandleChart from './CandleChart';
@@ -39,12 +39,15 @@ export default function ChartPanel({ contract, settings, onBarWidthChange }: Pro
 
   return (
     <View style={[styles.panel, series ? styles.recess : null]} onLayout={handleLayout}>
-      {series === undefined ? (
-        <PendingState source={source} rowCount={1} rowHeight={size?.height} />
-      ) : null}
-      {series === null ? (
-        <EmptyState icon={ChartCandlestick} title={t('empty.title')} hint={t('empty.hint')} />
-      ) : null}
+      {series ? null : (
+        <View style={styles.state}>
+          {series === null ? (
+            <EmptyState icon={ChartCandlestick} title={t('empty.title')} hint={t('empty.hint')} />
+          ) : (
+            <PendingState source={source} rowCount={1} rowHeight={size?.height} />
+          )}
+        </View>
+      )}
       {series && size ? (
         <CandleChart
           series={series}
@@ -73,5 +76,6 @@ export default function ChartPanel({ contract, settings, onBarWidthChange }: Pro
 
 const styles = StyleSheet.create({
   panel: { flex: 1, justifyContent: 'center', overflow: 'hidden' },
+  state: { paddingHorizontal: spacing.sm },
   recess: { borderRadius: radii.card, backgroundColor: colors.recess },
 });

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { getCandle } from '../../chart/bars';
 import { projectValue } from '../../chart/projection';
-import type { Tile } from '../../chart/tile';
+import { getPriceTile, type Tile } from '../../chart/tile';
 import { colors, spacing } from '../../theme';
 import CandleDetails from './CandleDetails';
 import { useChartFormat, useChartReadout } from './chartContexts';
@@ -15,14 +15,15 @@ type Props = { tile: Tile };
 export default function Crosshair({ tile }: Props): ReactElement | null {
   const { tickSize, locale } = useChartFormat();
   const { bars, crosshairIndex } = useChartReadout();
-  const priceTile = tile.paneTiles.find(({ pane }) => pane.id === 'price');
-  if (crosshairIndex === null || !priceTile) {
+  const priceTile = getPriceTile(tile);
+  if (crosshairIndex === null) {
     return null;
   }
   const { plotWidth, plotHeight, axisWidth } = tile.inputs.layout;
   const candle = getCandle(bars, crosshairIndex);
   const left = projectValue(tile.x, crosshairIndex) - 0.5;
-  const oppositeSide = left > plotWidth / 2 ? { left: spacing.sm } : { right: axisWidth + spacing.xs };
+  const oppositeSide =
+    left > plotWidth / 2 ? { left: spacing.sm } : { right: axisWidth + spacing.xs };
   return (
     <View style={styles.overlay}>
       <View style={[styles.verticalLine, { left, height: plotHeight }]} />

@@ -13,8 +13,7 @@ import { colors, MIN_TAP_SIZE, spacing, type Tone } from '../../theme';
 import Icon from '../common/Icon';
 import { readProjection } from './animatedProjection';
 import { usePaneScale } from './chartContexts';
-import DashedLine from './DashedLine';
-import { markerStyles } from './PriceMarker';
+import LeaderLine from './LeaderLine';
 
 type Placement = {
   price: number;
@@ -27,6 +26,8 @@ export type PriceLineProps = Placement & { contract: Contract };
 
 type Props = Placement & {
   tone: Tone;
+  /** Shown on the price axis. */
+  priceText: ReactNode;
   /** While it is not null, the line and its label are at this price instead. */
   draggedPrice?: SharedValue<Ticks | null>;
   children: ReactNode;
@@ -38,27 +39,30 @@ export default function LabelledLine({
   labelPositions,
   labelIndex,
   tone,
+  priceText,
   draggedPrice,
   children,
 }: Props): ReactElement {
-  const { y, plotWidth, height } = usePaneScale();
-  const lineY = useDerivedValue(() => projectValue(readProjection(y), draggedPrice?.get() ?? price));
-  const lineStyle = useAnimatedStyle(() => ({ transform: [{ translateY: lineY.get() }] }));
-  const labelStyle = useAnimatedStyle(() => {
+  const { y, height } = usePaneScale();
+  const lineY = useDerivedValue(() =>
+    projectValue(readProjection(y), draggedPrice?.get() ?? price),
+  );
+  const labelY = useDerivedValue(() => {
     const isDragged = draggedPrice !== undefined && draggedPrice.get() !== null;
     // A new line mounts one frame before `labelPositions` has its entry.
-    const restingY = labelPositions.get()[labelIndex] ?? lineY.get();
-    return { transform: [{ translateY: isDragged ? lineY.get() : restingY }] };
+    return isDragged ? lineY.get() : (labelPositions.get()[labelIndex] ?? lineY.get());
   });
+  const isOnScale = useDerivedValue(() => lineY.get() >= 0 && lineY.get() <= height);
+  const labelStyle = useAnimatedStyle(() => ({ transform: [{ translateY: labelY.get() }] }));
   const arrowStyle = useAnimatedStyle(() => ({
-    opacity: lineY.get() < 0 || lineY.get() > height ? 1 : 0,
-    transform: [{ scaleY: lineY.get() < 0 ? -1 : 1 }],
+    opacity: isOnScale.get() ? 0 : 1,
+    transform: [{ rotate: lineY.get() < 0 ? '180deg' : '0deg' }],
   }));
   return (
     <>
-      <Animated.View aria-hidden style={[markerStyles.anchor, lineStyle]}>
-        <DashedLine width={plotWidth} color={colors[tone]} />
-      </Animated.View>
+      <LeaderLine labelY={labelY} lineY={lineY} isVisible={isOnScale} color={colors[tone]}>
+        {priceText}
+      </LeaderLine>
       <Animated.View style={[styles.label, labelStyle]}>
         {children}
         <Animated.View style={[styles.arrow, arrowStyle]}>
@@ -73,7 +77,7 @@ const styles = StyleSheet.create({
   label: {
     position: 'absolute',
     top: -MIN_TAP_SIZE / 2,
-    left: spacing.sm,
+    left: spacing.xs,
     height: MIN_TAP_SIZE,
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,4 +1,4 @@
-import { getOpenQty, isAmendable, type Order, type Ticks } from '@phusa/core';
+import { getOpenQty, isAmendable, type Order, type OrderType, type Ticks } from '@phusa/core';
 import ChevronsUpDown from 'lucide-react-native/icons/chevrons-up-down';
 import Clock from 'lucide-react-native/icons/clock';
 import { type ReactElement, useState } from 'react';
@@ -25,6 +25,12 @@ type Props = PriceLineProps & {
 
 type LinePriceProps = { price: Ticks; draggedPrice: SharedValue<Ticks | null>; tickSize: number };
 
+const TYPE_ABBREVIATIONS: Partial<Record<OrderType, string>> = {
+  StopLoss: 'SL',
+  TakeProfit: 'TP',
+  TrailingStop: 'TS',
+};
+
 /** The line of an open order. Dragging its label proposes a new price, which the user then confirms. */
 export default function OrderLine({
   contract,
@@ -41,11 +47,9 @@ export default function OrderLine({
   const isMovable = useIsOnline() && isAmendable(order);
   const { gesture, draggedPrice } = useLineDrag(price, isMovable, setProposedPrice);
   const tone = order.side === 'Buy' ? 'up' : 'down';
-  const title = t('lines.order', {
-    side: t(`common:sides.${order.side}`),
-    type: t(`common:orderTypes.${order.type}`),
-    qty: getOpenQty(order),
-  });
+  const sideAndQty = `${t(`common:sides.${order.side}`)} ${getOpenQty(order)}`;
+  const title = `${sideAndQty} ${TYPE_ABBREVIATIONS[order.type] ?? ''}`.trim();
+  const priceText = <LinePrice price={price} draggedPrice={draggedPrice} tickSize={tickSize} />;
 
   function discardProposal(): void {
     draggedPrice.set(null);
@@ -63,7 +67,7 @@ export default function OrderLine({
   const sliderProps: ViewProps = {
     accessible: true,
     role: 'slider',
-    'aria-label': title,
+    'aria-label': `${sideAndQty} · ${t(`common:orderTypes.${order.type}`)}`,
     'aria-valuenow': price,
     'aria-valuetext': formatPrice(price, tickSize),
     accessibilityActions: [{ name: 'increment' }, { name: 'decrement' }],
@@ -72,11 +76,11 @@ export default function OrderLine({
   };
   return (
     <>
-      <LabelledLine tone={tone} draggedPrice={draggedPrice} {...placement}>
+      <LabelledLine tone={tone} priceText={priceText} draggedPrice={draggedPrice} {...placement}>
         <GestureDetector gesture={gesture}>
           <View collapsable={false} style={styles.handle} {...(isMovable ? sliderProps : null)}>
             <LineTag tone={tone} icon={isMovable ? ChevronsUpDown : Clock} title={title}>
-              <LinePrice price={price} draggedPrice={draggedPrice} tickSize={tickSize} />
+              {priceText}
             </LineTag>
           </View>
         </GestureDetector>

@@ -1,5 +1,5 @@
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, Text } from 'react-native';
+import { StyleSheet, Text, View } from 'react-native';
 import type { LegendEntry, Pane, PaneId } from '../../chart/panes';
 import { formatIndicatorValue } from '../../chart/valueAxis';
 import { spacing } from '../../theme';
@@ -12,13 +12,15 @@ type Props = { pane: Pane };
 function PaneLegend({ pane }: Props): ReactElement {
   const { plotWidth } = usePaneScale();
   return (
-    <AppText variant="micro" style={[styles.legend, { width: plotWidth }]}>
-      {pane.legend.map(entry => (
-        <Text key={entry.label} style={{ color: entry.color }}>
-          <EntryText paneId={pane.id} entry={entry} />
-        </Text>
-      ))}
-    </AppText>
+    <View style={[styles.legend, { width: plotWidth }]}>
+      <AppText variant="micro">
+        {pane.legend.map(entry => (
+          <Text key={entry.label} style={{ color: entry.color }}>
+            <EntryText paneId={pane.id} entry={entry} />
+          </Text>
+        ))}
+      </AppText>
+    </View>
   );
 }
 

@@ -12,13 +12,12 @@ type Props = PriceLineProps & { position: Exposure };
 
 export default function PositionLine({ contract, position, ...placement }: Props): ReactElement {
   const { t } = useTranslation('chart');
-  const { formatAveragePrice } = useFormatters();
+  const { formatPrice } = useFormatters();
   const { netQty, avgPrice } = position;
   const title = t(netQty > 0 ? 'lines.long' : 'lines.short', { qty: Math.abs(netQty) });
   return (
-    <LabelledLine tone="main" {...placement}>
+    <LabelledLine tone="main" priceText={formatPrice(avgPrice, contract.tickSize)} {...placement}>
       <LineTag tone="main" title={title}>
-        {`${formatAveragePrice(avgPrice, contract.tickSize)}  `}
         <UnrealisedPnl contract={contract} position={position} />
       </LineTag>
     </LabelledLine>

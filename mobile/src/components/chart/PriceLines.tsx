@@ -1,16 +1,16 @@
 import type { Contract } from '@phusa/core';
-import { type ReactElement, useMemo, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDerivedValue } from 'react-native-reanimated';
 import { useAlerts } from '../../api/alerts';
-import { listPriceLines, separateLabels } from '../../chart/priceLines';
+import { isPriceLineShown, listPriceLines, separateLabels } from '../../chart/priceLines';
 import { projectValue } from '../../chart/projection';
 import { useErrorMessage } from '../../i18n/useErrorMessage';
 import { useAccount, useOpenOrders } from '../../store/portfolio';
 import { MIN_TAP_SIZE } from '../../theme';
 import AlertLine from './AlertLine';
 import { readProjection } from './animatedProjection';
-import { usePaneScale } from './chartContexts';
+import { useCurrentTile, usePaneScale } from './chartContexts';
 import FloatingNotice from './FloatingNotice';
 import OrderLine from './OrderLine';
 import PositionLine from './PositionLine';
@@ -18,7 +18,7 @@ import PositionLine from './PositionLine';
 type Props = { contract: Contract };
 
 /** Keeps each label clear of the tap target of its neighbour. */
-const LABEL_GAP = 34;
+const LABEL_GAP = 32;
 
 /** The user's position, open orders and price alerts in `contract`. A child of `CandleChart`. */
 export default function PriceLines({ contract }: Props): ReactElement {
@@ -27,15 +27,15 @@ export default function PriceLines({ contract }: Props): ReactElement {
   const [amendError, setAmendError] = useState<unknown>(null);
   const { symbol } = contract;
   const position = useAccount().data?.exposures[symbol];
-  const orders = useOpenOrders().data;
-  const alerts = useAlerts().data;
-  const lines = useMemo(
-    () => listPriceLines(symbol, { position, orders: orders ?? [], alerts: alerts ?? [] }),
-    [symbol, position, orders, alerts],
+  const orders = useOpenOrders().data ?? [];
+  const alerts = useAlerts().data ?? [];
+  const tile = useCurrentTile();
+  const lines = listPriceLines(symbol, { position, orders, alerts }).filter(line =>
+    isPriceLineShown(tile, line.price),
   );
 
   const { y, height, insetTop } = usePaneScale();
-  const prices = useMemo(() => lines.map(line => line.price), [lines]);
+  const prices = lines.map(line => line.price);
   const labelPositions = useDerivedValue(() => {
     const positions = prices.map(price => projectValue(readProjection(y), price));
     return separateLabels(positions, insetTop, height - MIN_TAP_SIZE / 2, LABEL_GAP);
@@ -49,7 +49,12 @@ export default function PriceLines({ contract }: Props): ReactElement {
           return <PositionLine key={line.key} position={line.position} {...lineProps} />;
         }
         return line.kind === 'order' ? (
-          <OrderLine key={line.key} order={line.order} onErrorChange={setAmendError} {...lineProps} />
+          <OrderLine
+            key={line.key}
+            order={line.order}
+            onErrorChange={setAmendError}
+            {...lineProps}
+          />
         ) : (
           <AlertLine key={line.key} {...lineProps} />
         );

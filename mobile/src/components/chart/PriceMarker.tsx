@@ -7,6 +7,8 @@ type Props = {
   plotWidth: number;
   axisWidth: number;
   color: string;
+  /** Where the line starts. */
+  left?: number;
   testID?: string;
   children: ReactNode;
 };
@@ -16,12 +18,13 @@ export default function PriceMarker({
   plotWidth,
   axisWidth,
   color,
+  left = 0,
   testID,
   children,
 }: Props): ReactElement {
   return (
     <>
-      <DashedLine width={plotWidth} color={color} />
+      <DashedLine left={left} right={plotWidth} color={color} />
       <AppText
         testID={testID}
         variant="micro"
@@ -37,6 +40,13 @@ export default function PriceMarker({
 }
 
 export const markerStyles = StyleSheet.create({
-  anchor: { position: 'absolute', height: 1, justifyContent: 'center', pointerEvents: 'none' },
+  anchor: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    height: 1,
+    justifyContent: 'center',
+    pointerEvents: 'none',
+  },
   tag: { position: 'absolute', paddingVertical: 1, borderRadius: 4 },
 });

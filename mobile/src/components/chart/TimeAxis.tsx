@@ -42,7 +42,7 @@ function GridLine({ index, barWidth, height, ...label }: GridLineProps): ReactEl
         align="center"
         style={[styles.label, { top: height + spacing.xs }]}
       >
-        {formatTimeLabel(label, timeframe, locale)}
+        {label.isAtEdge ? null : formatTimeLabel(label, timeframe, locale)}
       </AppText>
     </Animated.View>
   );

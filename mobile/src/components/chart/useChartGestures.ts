@@ -56,7 +56,9 @@ export function useChartGestures(
   };
   const moveCrosshair = (touch: { x: number }): void => {
     'worklet';
-    const index = Math.round(unprojectPoint(readProjection(x), clamp(touch.x, 0, bounds.plotWidth)));
+    const index = Math.round(
+      unprojectPoint(readProjection(x), clamp(touch.x, 0, bounds.plotWidth)),
+    );
     setCrosshair(clamp(index, bounds.firstIndex, bounds.lastIndex));
   };
   const animatePan = (distance: number): void => {

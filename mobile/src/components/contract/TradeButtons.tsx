@@ -11,16 +11,23 @@ import Notice from '../common/Notice';
 import Row from '../common/Row';
 import { useMarketStatus } from './useMarketStatus';
 
-type Props = { contract: Contract };
+type Props = {
+  contract: Contract;
+  /** For a toolbar that has no room for the reason. */
+  isHiddenWhenLocked?: boolean;
+};
 
 type LockReason = Exclude<KycState, 'Active'> | 'Delisted' | 'Halted' | 'Offline';
 
 /** Buy and Sell, which open the order ticket, with the reason when they are disabled. */
-export default function TradeButtons({ contract }: Props): ReactElement {
+export default function TradeButtons({ contract, isHiddenWhenLocked }: Props): ReactElement | null {
   const { t } = useTranslation(['contract', 'common']);
   const navigation = useRootNavigation();
   const lockReason = getLockReason(useUser().kycState, useMarketStatus(contract), useIsOnline());
   const verifyAction = { label: t('verify'), onPress: () => navigation.navigate('Onboarding') };
+  if (lockReason && isHiddenWhenLocked) {
+    return null;
+  }
   return (
     <View style={styles.panel}>
       {lockReason ? (

@@ -42,7 +42,6 @@ export const en = {
   lines: {
     long: 'Long {{qty}}',
     short: 'Short {{qty}}',
-    order: '{{side}} {{qty}} · {{type}}',
     alert: 'Alert',
   },
   amend: {
@@ -95,9 +94,8 @@ export const vi: typeof en = {
     limit: 'Biểu đồ hiện tối đa {{limit}} đường. Hãy bỏ một đường để thêm đường khác.',
   },
   lines: {
-    long: 'Vị thế mua {{qty}}',
-    short: 'Vị thế bán {{qty}}',
-    order: '{{side}} {{qty}} · {{type}}',
+    long: 'Long {{qty}}',
+    short: 'Short {{qty}}',
     alert: 'Cảnh báo',
   },
   amend: {

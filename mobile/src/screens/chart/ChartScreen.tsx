@@ -18,13 +18,16 @@ import type { StreamState } from '../../store/stream';
 import { useCurrentMinute } from '../../store/useCurrentMinute';
 import { useStream } from '../../store/useStream';
 
+/** A tablet on its side is taller than this, and has room for the tab bar and the full header. */
+const MAX_LANDSCAPE_HEIGHT = 500;
+
 export default function ChartScreen({ navigation, route }: TabScreenProps<'Chart'>): ReactElement {
   const { t } = useTranslation(['chart', 'common']);
   const [settings, updateSettings] = useChartSettings();
   const source = useChartContract(route.params?.symbol, settings?.symbol ?? null);
   const contract = source.data;
   const { width, height } = useWindowDimensions();
-  const isLandscape = width > height;
+  const isLandscape = width > height && height < MAX_LANDSCAPE_HEIGHT;
 
   useLayoutEffect(() => {
     navigation.setOptions({ tabBarStyle: { display: isLandscape ? 'none' : 'flex' } });
