@@ -37,6 +37,7 @@ async function bundlePlatform(platform: string): Promise<void> {
     `--platform=${platform}`,
     `--bundle-output=${bundlePath}`,
     `--sourcemap-output=${sourceMapPath}`,
+    `--assets-dest=${join(outputDirectory, platform)}`,
   ]);
   assertProductionOnly(platform, JSON.parse(await readFile(sourceMapPath, 'utf8')).sources);
   runInMobile(hermesPath, [
