@@ -5,7 +5,7 @@
     <meta name="viewport" content="width=device-width, initial-scale=1" />
     <meta name="robots" content="noindex" />
     <title>Phusa</title>
-    <link rel="icon" href="data:," />
+    <link rel="icon" href="./src/assets/brandMark.svg" />
   </head>
   <body>
     <div id="root"></div>

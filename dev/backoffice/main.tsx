@@ -8,7 +8,7 @@ import SignInHelp from './SignInHelp';
 
 const ports = await runCommand('getPorts');
 const firebase = createFirebase({ projectId: PROJECT_ID, apiKey: 'dev' }, REGION);
-// No await may come between these two calls: Auth would restore its session from Google's servers.
+// This must follow with no await between: Auth restores a saved session on the next tick.
 connectEmulators(firebase, ports);
 
 createRoot(document.getElementById('root')!).render(

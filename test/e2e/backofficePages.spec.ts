@@ -1,4 +1,4 @@
-import { getStaff } from '@phusa/backend/store/collections';
+import { getAudit, getStaff } from '@phusa/backend/store/collections';
 import { formatPhone, ROLES } from '@phusa/core';
 import { drainGateway, listTestContract, setMarket } from '../support/market';
 import { getContext } from '../support/stack';
@@ -105,4 +105,28 @@ test('a form keeps what was typed when saving fails offline, and asks before dis
 
   await expect(backoffice.getByLabel('Phone number')).toHaveValue('0912345678');
   await expect(backoffice.getByText('You are offline.')).toBeVisible();
+});
+
+test('a long list shows one page at a time', async ({ backoffice }) => {
+  const { id: actorId } = await createTestUser({ roles: ['operations'] });
+  const entries = Array.from({ length: 27 }, (_, index) => ({
+    id: `${actorId}-${index}`,
+    actorId,
+    action: 'resolveIncident',
+    target: `incidents/${index}`,
+    before: null,
+    after: null,
+    createdAt: index,
+  }));
+  await Promise.all(entries.map(entry => getAudit(getContext().db).doc(entry.id).create(entry)));
+  await signInStaff(backoffice, ['admin']);
+  await openSection(backoffice, 'Audit log');
+  const targets = backoffice.getByRole('cell', { name: 'incidents/' });
+
+  await backoffice.getByLabel('Staff member').selectOption(actorId);
+  await expect(targets).toHaveCount(25);
+  await clickButton(backoffice, 'Next page');
+
+  await expect(targets).toHaveText(['incidents/1', 'incidents/0']);
+  await expect(backoffice.getByRole('button', { name: 'Next page' })).toBeDisabled();
 });

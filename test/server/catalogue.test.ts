@@ -110,12 +110,26 @@ describe('saveContracts', () => {
     await expect(editContract(overrides)).rejects.toMatchObject({ code });
   });
 
-  test('the contract size cannot change under a position', async () => {
+  test.each([
+    [{ contractSize: 80 }, 'ContractInUse'],
+    [{ initialMargin: 400, maintenanceMargin: 241 }, 'MarginMoreThanDoubled'],
+    [{ longCloseBy: Date.UTC(2020, 0) }, 'CloseByInPast'],
+  ])('refuses the edit %j as %s only while there is a position', async (overrides, code) => {
+    const positionRef = await getPositions(staff.db).add({ symbol, netQty: 1 });
+    await expect(editContract(overrides)).rejects.toMatchObject({ code });
+
+    await positionRef.delete();
+    await editContract(overrides);
+
+    expect(await readContract()).toMatchObject(overrides);
+  });
+
+  test('the maintenance margin can double under a position', async () => {
     await getPositions(staff.db).add({ symbol, netQty: 1 });
 
-    await expect(editContract({ contractSize: 80 })).rejects.toMatchObject({
-      code: 'ContractInUse',
-    });
+    await editContract({ initialMargin: 400, maintenanceMargin: 240 });
+
+    expect((await readContract()).maintenanceMarginVnd).toBe(6_000_000);
   });
 });
 

@@ -2,20 +2,20 @@ import {
   type Contract,
   type ContractChange,
   type ListingTerms,
-  getListingTerms,
+  findHolderRefusal,
   getDeliveryMonth,
+  getListingTerms,
   IMMUTABLE_TERMS,
   listChangedTerms,
   Refusal,
-  TICK_VALUE_TERMS,
 } from '@phusa/core';
-import type { Firestore } from 'firebase-admin/firestore';
+import type { BackendContext } from '../context';
 import type { Handler } from '../functions/types';
 import { assertUnchanged } from '../staff/assertUnchanged';
 import { writeAuditEntry } from '../staff/audit';
 import { getContracts } from '../store/collections';
-import { assertContractUnused } from './assertContractUnused';
 import { getExchangeRatesRef, getRateFields } from './exchangeRates';
+import { isContractInUse } from './isContractInUse';
 
 export const saveContracts: Handler<'saveContracts'> = (context, actor, { changes }) => {
   const { db } = context;
@@ -27,7 +27,7 @@ export const saveContracts: Handler<'saveContracts'> = (context, actor, { change
     for (const [index, change] of changes.entries()) {
       const { expected, terms } = change;
       const listed = snapshots[index].data();
-      await assertChangeAllowed(db, listed, change);
+      await assertChangeAllowed(context, listed, change);
       transaction.set(contractRefs[index], {
         ...(listed ?? { deliveryMonth: getDeliveryMonth(terms), status: 'Open' }),
         ...terms,
@@ -45,16 +45,20 @@ export const saveContracts: Handler<'saveContracts'> = (context, actor, { change
 };
 
 async function assertChangeAllowed(
-  db: Firestore,
+  { db, clock }: BackendContext,
   listed: Contract | undefined,
   { expected, terms }: ContractChange,
 ): Promise<void> {
   assertUnchanged<ListingTerms>(listed && getListingTerms(listed), expected);
-  const changedTerms = listed ? listChangedTerms(listed, terms) : [];
-  if (changedTerms.some(name => IMMUTABLE_TERMS.includes(name))) {
-    throw new Refusal('ImmutableTerm', { symbol: terms.symbol });
+  if (!listed) {
+    return;
   }
-  if (changedTerms.some(name => TICK_VALUE_TERMS.includes(name))) {
-    await assertContractUnused(db, terms.symbol);
+  const { symbol } = listed;
+  if (listChangedTerms(listed, terms).some(name => IMMUTABLE_TERMS.includes(name))) {
+    throw new Refusal('ImmutableTerm', { symbol });
+  }
+  const holderRefusal = findHolderRefusal(listed, terms, clock.now());
+  if (holderRefusal && (await isContractInUse(db, symbol))) {
+    throw new Refusal(holderRefusal, { symbol });
   }
 }

@@ -2,8 +2,8 @@ import { Refusal } from '@phusa/core';
 import type { Handler } from '../functions/types';
 import { writeAuditEntry } from '../staff/audit';
 import { getContracts } from '../store/collections';
-import { assertContractUnused } from './assertContractUnused';
 import { getExchangeRatesRef, getRateFields } from './exchangeRates';
+import { isContractInUse } from './isContractInUse';
 
 export const setContractStatus: Handler<'setContractStatus'> = (context, actor, request) => {
   const { db } = context;
@@ -18,8 +18,8 @@ export const setContractStatus: Handler<'setContractStatus'> = (context, actor, 
     if (contract.status !== expectedStatus || contract.status === status) {
       throw new Refusal('AlreadyHandled');
     }
-    if (status === 'Closed') {
-      await assertContractUnused(db, symbol);
+    if (status === 'Closed' && (await isContractInUse(db, symbol))) {
+      throw new Refusal('ContractInUse', { symbol });
     }
     if (contract.status === 'Closed') {
       // Rate changes skip Closed contracts.

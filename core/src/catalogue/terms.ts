@@ -60,9 +60,6 @@ const TERM_NAMES = Object.keys(termsShape) as TermName[];
 /** These never change once listed: every stored price is a count of ticks. */
 export const IMMUTABLE_TERMS: readonly TermName[] = ['symbol', 'productCode', 'tickSize'];
 
-/** These set the value of a tick, so changing one would restate the P/L of open positions. */
-export const TICK_VALUE_TERMS: readonly TermName[] = ['contractSize', 'currency', 'quoteScale'];
-
 export const listingTermsSchema = z
   .object(termsShape)
   .refine(isSymbolOfProduct, describeRule('SymbolMismatch', 'symbol'))

@@ -19,6 +19,8 @@ export type StaffRefusalCode =
   | 'LastAdmin'
   | 'ImmutableTerm'
   | 'ContractInUse'
+  | 'MarginMoreThanDoubled'
+  | 'CloseByInPast'
   | 'MissingExchangeRate'
   | 'FutureRateDate'
   | 'FigureOutOfRange';

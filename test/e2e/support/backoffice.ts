@@ -25,18 +25,14 @@ export const test = appTest.extend({
 
 export { expect };
 
-export async function requestStaffCode(backoffice, phone) {
-  await backoffice.goto('/');
-  await getPhoneField(backoffice).fill(phone);
-  await backoffice.getByRole('button', { name: 'Send code' }).click();
-}
-
 /** Signs in as a new user with `roles`, and returns that user. */
 export async function signInStaff(backoffice, roles) {
   const staff = await createTestUser({ roles, kycState: 'None' });
-  await requestStaffCode(backoffice, staff.phone);
+  await backoffice.goto('/');
+  await getPhoneField(backoffice).fill(staff.phone);
+  await clickButton(backoffice, 'Send code');
   await enterOtp(backoffice, staff.phone);
-  await backoffice.getByRole('button', { name: 'Sign in' }).click();
+  await clickButton(backoffice, 'Sign in');
   await expect(backoffice.getByRole('button', { name: 'Sign out' })).toBeVisible();
   return staff;
 }

@@ -12,7 +12,7 @@ const KIND_CLASSES: Record<ButtonKind, string> = {
 };
 
 export function getButtonClasses(kind: ButtonKind = 'secondary'): string {
-  return `inline-flex min-h-9 cursor-pointer items-center justify-center gap-2 rounded-lg border px-3 font-semibold whitespace-nowrap hover:brightness-125 active:brightness-90 disabled:pointer-events-none disabled:opacity-55 pointer-coarse:min-h-11 ${KIND_CLASSES[kind]}`;
+  return `inline-flex min-h-9 cursor-pointer items-center justify-center gap-2 rounded-lg border px-3.5 font-semibold whitespace-nowrap hover:brightness-115 active:brightness-90 disabled:pointer-events-none disabled:opacity-55 pointer-coarse:min-h-11 ${KIND_CLASSES[kind]}`;
 }
 
 export default function Button({ kind, icon: Icon, children, ...props }: Props): ReactElement {

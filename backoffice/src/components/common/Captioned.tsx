@@ -7,7 +7,7 @@ export default function Captioned({ caption, children }: Props): ReactElement {
   return (
     <>
       <div>{children}</div>
-      <div className="mt-0.5 text-xs font-normal text-secondary">{caption}</div>
+      <div className="mt-0.5 text-xs font-normal text-secondary empty:hidden">{caption}</div>
     </>
   );
 }

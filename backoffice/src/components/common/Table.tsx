@@ -26,7 +26,7 @@ export default function Table<Row>({
   const { t } = useTranslation();
   return (
     // Focusable so that the keyboard can scroll a table that is wider than the window.
-    <div className="relative overflow-x-auto" tabIndex={0}>
+    <div className="relative -mx-1 overflow-x-auto px-1 first:-mt-2 last:-mb-2" tabIndex={0}>
       <table aria-label={label} className="w-full">
         <thead className="text-xs text-secondary">
           <tr>

@@ -1,13 +1,22 @@
 import type { ReactElement } from 'react';
 import { useFormContext } from 'react-hook-form';
 
-type Props = { name: string; label: string };
+type Props = {
+  name: string;
+  label: string;
+  /** Another field to validate again when this one changes. */
+  dependentName?: string;
+};
 
-export default function CheckboxField({ name, label }: Props): ReactElement {
+export default function CheckboxField({ name, label, dependentName }: Props): ReactElement {
   const { register } = useFormContext();
   return (
     <label className="flex min-h-9 cursor-pointer items-center gap-3 font-semibold">
-      <input type="checkbox" className="size-5 shrink-0 accent-gold" {...register(name)} />
+      <input
+        type="checkbox"
+        className="size-5 shrink-0 accent-gold"
+        {...register(name, { deps: dependentName })}
+      />
       {label}
     </label>
   );

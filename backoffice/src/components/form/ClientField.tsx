@@ -34,14 +34,15 @@ export default function ClientField(): ReactElement {
 
 function ClientMatch({ phone }: { phone: string }): ReactElement {
   const { t } = useTranslation();
-  const { setValue } = useFormContext();
+  const { setValue, clearErrors } = useFormContext();
   const client = useClientByPhone(phone);
   const userId = client.data?.id ?? '';
 
   useEffect(() => {
     setValue('userId', userId);
+    clearErrors('phone');
     return () => setValue('userId', '');
-  }, [setValue, userId]);
+  }, [setValue, clearErrors, userId]);
 
   return (
     <Loaded source={client}>

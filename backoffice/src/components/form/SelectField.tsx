@@ -1,3 +1,4 @@
+import { ChevronDown } from 'lucide-react';
 import type { ReactElement } from 'react';
 import Field, { type FieldProps } from './Field';
 
@@ -18,14 +19,20 @@ export default function SelectField<Value extends string>({
     <Field
       {...fieldProps}
       renderControl={controlProps => (
-        <select {...controlProps}>
-          {placeholder ? <option value="">{placeholder}</option> : null}
-          {values.map(value => (
-            <option key={value} value={value}>
-              {getLabel(value)}
-            </option>
-          ))}
-        </select>
+        <div className="relative">
+          <select {...controlProps} className={`${controlProps.className} appearance-none pr-9`}>
+            {placeholder ? <option value="">{placeholder}</option> : null}
+            {values.map(value => (
+              <option key={value} value={value}>
+                {getLabel(value)}
+              </option>
+            ))}
+          </select>
+          <ChevronDown
+            size={16}
+            className="pointer-events-none absolute inset-y-0 right-3 my-auto text-secondary"
+          />
+        </div>
       )}
     />
   );

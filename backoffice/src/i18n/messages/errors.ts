@@ -34,6 +34,10 @@ export const en = {
       'Clients still have positions or open orders in {{symbol}}. Until they have none, it cannot be closed, and its size, currency and quote scale cannot change.',
     MissingExchangeRate:
       'There is no exchange rate for {{currency}}. Add it under Rates and settings.',
+    MarginMoreThanDoubled:
+      'Clients are trading {{symbol}}, so one edit can at most double its maintenance margin. Check that you entered it in the contract’s currency, not in đồng.',
+    CloseByInPast:
+      'Clients are trading {{symbol}}, and a close-by time in the past would close their positions at once. Check the date.',
     FutureRateDate: 'A rate applies as soon as it is saved, so its date cannot be in the future.',
     FigureOutOfRange:
       'The tick value or a margin of {{symbol}} would be 0 ₫ or far too large. Check its terms and the rate.',
@@ -130,6 +134,10 @@ export const vi: typeof en = {
     ContractInUse:
       'Khách hàng vẫn còn vị thế hoặc lệnh chờ ở {{symbol}}, nên chưa thể đóng hợp đồng hay đổi độ lớn, tiền tệ và hệ số yết giá.',
     MissingExchangeRate: 'Chưa có tỷ giá {{currency}}. Hãy thêm ở mục Tỷ giá và cài đặt.',
+    MarginMoreThanDoubled:
+      'Khách hàng đang giao dịch {{symbol}} nên mỗi lần sửa chỉ được tăng ký quỹ duy trì tối đa gấp đôi. Hãy kiểm tra bạn đã nhập theo tiền tệ của hợp đồng, không phải theo đồng.',
+    CloseByInPast:
+      'Khách hàng đang giao dịch {{symbol}}; hạn tất toán trong quá khứ sẽ đóng ngay vị thế của họ. Hãy kiểm tra lại ngày.',
     FutureRateDate: 'Tỷ giá có hiệu lực ngay khi lưu nên ngày áp dụng không được ở tương lai.',
     FigureOutOfRange:
       'Giá trị bước giá hoặc mức ký quỹ của {{symbol}} sẽ bằng 0 ₫ hoặc quá lớn. Hãy kiểm tra đặc tả và tỷ giá.',

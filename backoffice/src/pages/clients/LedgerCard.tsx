@@ -22,7 +22,11 @@ export default function LedgerCard({ userId }: { userId: string }): ReactElement
           {
             header: t('common.kind'),
             render: ({ kind, symbol, sourceId }) => (
-              <Captioned caption={<span className="wrap-anywhere">{sourceId}</span>}>
+              <Captioned
+                caption={
+                  <span className="wrap-anywhere">{sourceId.replace(`${userId}_`, '')}</span>
+                }
+              >
                 {t(`ledger.kinds.${kind}`)} {symbol}
               </Captioned>
             ),

@@ -14,6 +14,7 @@ import {
   formatContractRow,
 } from '../../catalogue/contractRow';
 import FormDialog from '../../components/dialog/FormDialog';
+import DateField from '../../components/form/DateField';
 import SelectField from '../../components/form/SelectField';
 import TextField from '../../components/form/TextField';
 
@@ -57,7 +58,7 @@ const CHOICES: Partial<Record<Column, readonly string[]>> = {
   allowsQueueing: ['yes', 'no'],
 };
 
-const INPUT_TYPES: Partial<Record<Column, string>> = {
+const DATE_TYPES: Partial<Record<Column, 'date' | 'datetime-local'>> = {
   expiry: 'date',
   longCloseBy: 'datetime-local',
   shortCloseBy: 'datetime-local',
@@ -105,7 +106,10 @@ function ColumnField({ column, isListed }: { column: Column; isListed: boolean }
   const { t } = useTranslation();
   const fieldProps = { name: column, label: t(`columns.${column}.label`) };
   const choices = CHOICES[column];
-  const inputType = INPUT_TYPES[column];
+  const dateType = DATE_TYPES[column];
+  if (dateType) {
+    return <DateField {...fieldProps} type={dateType} />;
+  }
   if (choices) {
     return (
       <SelectField
@@ -118,11 +122,5 @@ function ColumnField({ column, isListed }: { column: Column; isListed: boolean }
   if (isListed && IMMUTABLE_TERMS.some(term => term === column)) {
     return <TextField {...fieldProps} hint={t('contracts.immutable')} readOnly />;
   }
-  return (
-    <TextField
-      {...fieldProps}
-      type={inputType}
-      hint={inputType ? undefined : t(`columns.${column}.hint`)}
-    />
-  );
+  return <TextField {...fieldProps} hint={t(`columns.${column}.hint`)} />;
 }

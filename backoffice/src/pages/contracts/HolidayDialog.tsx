@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { planHolidayChange } from '../../catalogue/holidays';
 import FormDialog from '../../components/dialog/FormDialog';
+import DateField from '../../components/form/DateField';
 import SelectField from '../../components/form/SelectField';
-import TextField from '../../components/form/TextField';
 import { booleanInput, createDateInput, rejectInput } from '../../forms/inputs';
 
 export default function HolidayDialog({ contracts }: { contracts: Contract[] }): ReactElement {
@@ -27,7 +27,7 @@ export default function HolidayDialog({ contracts }: { contracts: Contract[] }):
       description={t('contracts.holidayHint')}
     >
       <SelectField name="exchange" label={t('columns.exchange.label')} values={exchanges} />
-      <TextField name="date" label={t('contracts.tradingDay')} type="date" />
+      <DateField name="date" label={t('contracts.tradingDay')} type="date" />
       <SelectField
         name="isHoliday"
         label={t('contracts.holidayChange')}

@@ -8,6 +8,7 @@ import Captioned from '../../components/common/Captioned';
 import ListPage from '../../components/common/ListPage';
 import DialogButton from '../../components/dialog/DialogButton';
 import FormDialog from '../../components/dialog/FormDialog';
+import DateField from '../../components/form/DateField';
 import TextField from '../../components/form/TextField';
 import { createTimeInput, textInput } from '../../forms/inputs';
 import { formatDateTime, formatTimeInput } from '../../utils/vietnamTime';
@@ -75,7 +76,7 @@ function EntryDialog({ entry }: { entry?: CalendarEntry }): ReactElement {
       <TextField name="titleVi" label={t('columns.nameVi.label')} />
       <TextField name="title" label={t('columns.name.label')} />
       <TextField name="publisher" label={t('calendar.publisher')} />
-      <TextField name="scheduledAt" label={t('calendar.scheduledAt')} type="datetime-local" />
+      <DateField name="scheduledAt" label={t('calendar.scheduledAt')} type="datetime-local" />
     </FormDialog>
   );
 }

@@ -4,6 +4,7 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useLiveMarket } from '../../api/market';
 import CheckboxField from '../../components/form/CheckboxField';
+import DateField from '../../components/form/DateField';
 import SelectField from '../../components/form/SelectField';
 import TextField from '../../components/form/TextField';
 import { useLocale } from '../../i18n';
@@ -24,7 +25,7 @@ export default function RecommendationFields(): ReactElement {
             values={SIDES}
             getLabel={side => t(`sides.${side}`)}
           />
-          <TextField
+          <DateField
             name="recommendation.validUntil"
             label={t('articles.validUntil')}
             type="datetime-local"

@@ -5,6 +5,7 @@ import {
   codeInput,
   createListInput,
   createTimeInput,
+  defineInput,
   priceInput,
   textInput,
 } from '../../forms/inputs';
@@ -24,6 +25,7 @@ const EMPTY_RECOMMENDATION = {
 const plainArticleSchema = z.looseObject({
   title: textInput,
   authorRole: textInput,
+  markdown: defineInput(text => text),
   symbols: createListInput(codeInput),
   hasRecommendation: z.literal(false),
   recommendation: z.unknown().transform(() => null),

@@ -1,6 +1,6 @@
 import { type BankTransaction, formatPhone, MISSING_VALUE, type User } from '@phusa/core';
 import type { ReactElement } from 'react';
-import { useFormContext } from 'react-hook-form';
+import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useCachedDocument } from '../../api/listeners';
 import Button from '../../components/common/Button';
@@ -92,7 +92,8 @@ function CodeOwnerButton({ userId }: { userId: string }): ReactElement | null {
   const { t } = useTranslation();
   const { setValue } = useFormContext();
   const { data: owner } = useCachedDocument<User>(`users/${userId}`);
-  return owner ? (
+  const isSelected = useWatch({ name: 'userId' }) === userId;
+  return owner && !isSelected ? (
     <Button onClick={() => setValue('phone', formatPhone(owner.phone))}>
       {t('deposits.selectCodeOwner')}
     </Button>

@@ -7,9 +7,8 @@ import ListPage from '../../components/common/ListPage';
 import DialogButton from '../../components/dialog/DialogButton';
 import FormDialog from '../../components/dialog/FormDialog';
 import TextAreaField from '../../components/form/TextAreaField';
-import ChangeList from '../../components/values/ChangeList';
 import ClientLink from '../../components/values/ClientLink';
-import { listFieldChanges } from '../../utils/listFieldChanges';
+import Money from '../../components/values/Money';
 import { formatDateTime } from '../../utils/vietnamTime';
 
 export default function IncidentsPage(): ReactElement {
@@ -33,7 +32,7 @@ export default function IncidentsPage(): ReactElement {
         },
         {
           header: t('common.details'),
-          render: ({ details }) => <ChangeList changes={listFieldChanges(null, details)} />,
+          render: ({ details }) => <Details details={details} />,
         },
       ]}
       renderActions={incident => (
@@ -42,6 +41,28 @@ export default function IncidentsPage(): ReactElement {
         </DialogButton>
       )}
     />
+  );
+}
+
+function Details({ details }: Pick<Incident, 'details'>): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <ul className="flex flex-col gap-1 wrap-anywhere">
+      {Object.entries(details)
+        .sort()
+        .map(([name, value]) => (
+          <li key={name}>
+            <span className="text-secondary">
+              {t(`incidents.details.${name}`, { defaultValue: name })}:{' '}
+            </span>
+            {name.endsWith('Vnd') ? (
+              <Money amountVnd={value as number | null} />
+            ) : (
+              (value ?? MISSING_VALUE)
+            )}
+          </li>
+        ))}
+    </ul>
   );
 }
 

@@ -11,6 +11,7 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import FormDialog from '../../components/dialog/FormDialog';
 import CheckboxField from '../../components/form/CheckboxField';
+import DateField from '../../components/form/DateField';
 import TextField from '../../components/form/TextField';
 import {
   codeInput,
@@ -55,7 +56,7 @@ export default function RateDialog({ currency, rate }: Props): ReactElement {
       )}
       <TextField name="vndPerUnit" label={t('rates.vndPerUnit')} inputMode="decimal" />
       {rate ? <LargeChangeConfirmation rate={rate} /> : null}
-      <TextField name="date" label={t('rates.date')} type="date" />
+      <DateField name="date" label={t('rates.date')} type="date" />
     </FormDialog>
   );
 }
@@ -71,6 +72,10 @@ function LargeChangeConfirmation({ rate }: { rate: ExchangeRate }): ReactElement
     isSigned: true,
   });
   return (
-    <CheckboxField name="isLargeChangeConfirmed" label={t('rates.confirmChange', { change })} />
+    <CheckboxField
+      name="isLargeChangeConfirmed"
+      dependentName="vndPerUnit"
+      label={t('rates.confirmChange', { change })}
+    />
   );
 }
