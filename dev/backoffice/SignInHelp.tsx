@@ -13,7 +13,7 @@ export default function SignInHelp({ auth }: { auth: Auth }): ReactElement | nul
   useEffect(() => onAuthStateChanged(auth, user => setIsSignedOut(user === null)), [auth]);
 
   return isSignedOut ? (
-    <aside className="sign-in-help" aria-label="Development panel">
+    <aside className="sign-in-help" aria-label="Development panel" tabIndex={0}>
       <section>
         <h2>Test login</h2>
         {TEST_LOGINS.filter(({ profile }) => profile.roles).map(

@@ -27,7 +27,7 @@ export default function Table<Row>({
   return (
     // Focusable so that the keyboard can scroll a table that is wider than the window.
     <div className="relative -mx-1 overflow-x-auto px-1 first:-mt-2 last:-mb-2" tabIndex={0}>
-      <table aria-label={label} className="w-full">
+      <table aria-label={label} className="w-full min-w-2xl">
         <thead className="text-xs text-secondary">
           <tr>
             {columns.map(column => (

@@ -66,7 +66,7 @@ export default function FormDialog<Name extends CallableName>({
   return (
     <Dialog {...dialogProps} onDismiss={dismissDialog}>
       <form noValidate onSubmit={submitForm} className="flex min-h-0 flex-col">
-        <div className="flex flex-col gap-4 overflow-y-auto px-6 py-4 empty:pb-0">
+        <div className="flex flex-col gap-4 scroll-py-12 overflow-y-auto px-6 py-4 empty:pb-0">
           <FormProvider {...form}>{children}</FormProvider>
         </div>
         <div className="flex flex-col gap-3 border-t px-6 py-4">

@@ -18,7 +18,7 @@ export const en = {
     },
     add: 'New contract',
     editTitle: 'Edit {{symbol}}',
-    editHint: 'Changes reach the app and the gateway at once. Times are Vietnam time.',
+    editHint: 'Changes reach the app and the gateway at once. Close-by times are Vietnam time.',
     immutable: 'Fixed once listed',
     fieldGroups: {
       identity: 'Product',
@@ -130,7 +130,7 @@ export const vi: typeof en = {
     add: 'Thêm hợp đồng',
     editTitle: 'Sửa {{symbol}}',
     editHint:
-      'Thay đổi áp dụng ngay cho ứng dụng và cổng giao dịch. Thời gian tính theo giờ Việt Nam.',
+      'Thay đổi áp dụng ngay cho ứng dụng và cổng giao dịch. Hạn tất toán tính theo giờ Việt Nam.',
     immutable: 'Cố định sau khi niêm yết',
     fieldGroups: {
       identity: 'Sản phẩm',
