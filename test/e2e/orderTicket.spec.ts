@@ -1,21 +1,16 @@
 import { listTestContract, setMarket } from '../support/market';
 import { runCommand } from '../support/stack';
 import { expect, test } from './support/fixtures';
-import { signIn } from './support/signIn';
 import {
   fillTicket,
   getButton,
   getConfirmButton,
   getField,
-  openTicket,
   openTradeSegment,
+  signInToTicket,
 } from './support/ticket';
 import { createTrader } from './support/trader';
 
-async function signInToTicket(page, { user, symbol }, side = 'Buy') {
-  await signIn(page, user);
-  await openTicket(page, symbol, side);
-}
 
 test('check 4: an order above free margin shows "Insufficient margin" and cannot be confirmed', async ({
   page,
@@ -136,36 +131,3 @@ test('a closing order stays reduce-only when its position closes while the ticke
   await expect(page.getByRole('switch', { name: 'Reduce only' })).toBeChecked();
 });
 
-test('an order whose reply is lost is found and not doubled', async ({ page }) => {
-  const trader = await createTrader();
-  await signInToTicket(page, trader);
-  await page.route('**/placeOrder', async route => {
-    await route.abort();
-    await trader.user.call('placeOrder', route.request().postDataJSON().data);
-  });
-
-  await getConfirmButton(page).tap();
-
-  await expect(page.getByTestId('position')).toContainText('Long 1 lot');
-  expect(await trader.readOrders()).toHaveLength(1);
-});
-
-test('an order entered again in a new ticket after a timeout is not doubled by the late request', async ({
-  page,
-}) => {
-  const trader = await createTrader();
-  await signInToTicket(page, trader);
-  await page.route('**/placeOrder', route => route.abort(), { times: 1 });
-  const lateRequest = page.waitForRequest('**/placeOrder');
-  await getConfirmButton(page).tap();
-  await expect(page.getByText('Checking your order')).toBeVisible();
-
-  await getButton(page, 'Back').tap();
-  await getButton(page, 'Buy').tap();
-  await getField(page, 'Lots').fill('2');
-  await getConfirmButton(page).tap();
-  await expect(page.getByText(`We received Buy 2 lots ${trader.symbol}, once`)).toBeVisible();
-  await trader.user.call('placeOrder', (await lateRequest).postDataJSON().data);
-
-  expect(await trader.readOrders()).toMatchObject([{ qty: 2 }]);
-});

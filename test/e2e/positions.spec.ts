@@ -2,7 +2,7 @@ import { DAY_MS, HOUR_MS } from '@phusa/core';
 import { listTestContract, setMarket } from '../support/market';
 import { runCommand } from '../support/stack';
 import { expect, test } from './support/fixtures';
-import { signIn } from './support/signIn';
+import { enterPin, signIn } from './support/signIn';
 import { getButton, getConfirmButton, getField, openTradeSegment } from './support/ticket';
 import { createTrader } from './support/trader';
 
@@ -33,6 +33,20 @@ test('Close takes part of a position, then the rest', async ({ page }) => {
   await expect(page.getByTestId('position')).toContainText('Long 1 lot');
   await getButton(page, 'Close').tap();
   await getButton(page, 'Close 1 lot').tap();
+
+  await expect(page.getByText('No open positions')).toBeVisible();
+});
+
+test('with confirm-on-trade, Close sends nothing until the PIN is entered', async ({ page }) => {
+  const trader = await createTrader({ confirmOnTrade: true });
+  await openLongPosition(page, trader);
+  await getButton(page, 'Close').tap();
+
+  await getButton(page, 'Close 2 lots').tap();
+  await getButton(page, 'Cancel confirmation').tap();
+  await getButton(page, 'Close 2 lots').tap();
+  expect(await trader.readOrders()).toHaveLength(1);
+  await enterPin(page);
 
   await expect(page.getByText('No open positions')).toBeVisible();
 });

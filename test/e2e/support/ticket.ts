@@ -1,9 +1,15 @@
 import { openContract } from './markets';
+import { signIn } from './signIn';
 
 /** Opens the ticket from Markets. */
 export async function openTicket(page, symbol, side = 'Buy') {
   await openContract(page, symbol);
   await getButton(page, side).tap();
+}
+
+export async function signInToTicket(page, { user, symbol }, side = 'Buy') {
+  await signIn(page, user);
+  await openTicket(page, symbol, side);
 }
 
 export function getButton(scope, name) {

@@ -17,6 +17,7 @@ export default function MarketPriceBox(): ReactElement {
           {t('marketPrice')}
         </AppText>
       </View>
+<AppText variant="caption" tone="secondary">{t('marketPriceHint')}</AppText>
     </View>
   );
 }

@@ -42,9 +42,10 @@ export default function OrderSentence({ terms, contract, quote }: Props): ReactE
     }
   }
 
+  const sentence = terms ? describeOrder(terms) : t('sentence.incomplete');
   return (
     <AppText testID="order-sentence" variant="label" tone={terms ? 'main' : 'secondary'}>
-      {terms ? describeOrder(terms) : t('sentence.incomplete')}
+      {terms?.reduceOnly ? t('sentence.reduceOnly', { sentence }) : sentence}
     </AppText>
   );
 }

@@ -1,14 +1,16 @@
-import { type Contract, ORDER_TYPES, type OrderContext, wouldFillAtOnce } from '@phusa/core';
+import { type Contract, ORDER_TYPES, type OrderContext, type OrderType, wouldFillAtOnce } from '@phusa/core';
 import { type ReactElement, useEffect } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import type { GlossaryTerm } from '../../i18n/messages/glossary';
 import { useFormatters } from '../../i18n/useFormatters';
 import type { TicketParams, TradeSegment } from '../../navigation/types';
 import { spacing } from '../../theme';
 import Card from '../common/Card';
 import Screen from '../common/Screen';
 import ScreenHeader from '../common/ScreenHeader';
+import TermLabel from '../common/TermLabel';
 import UnderlineTabs from '../common/UnderlineTabs';
 import OrderBook from '../contract/OrderBook';
 import TicketFacts from './TicketFacts';
@@ -28,6 +30,14 @@ type Props = {
 };
 
 const BOOK_LEVEL_COUNT = 4;
+
+const TYPE_TERMS: Record<OrderType, GlossaryTerm> = {
+  Market: 'marketOrder',
+  Limit: 'limitOrder',
+  StopLoss: 'stopLoss',
+  TakeProfit: 'takeProfit',
+  TrailingStop: 'trailingStop',
+};
 
 export default function OrderTicket({
   params,
@@ -60,7 +70,7 @@ export default function OrderTicket({
           <ScreenHeader
             title={contract.symbol}
             subtitle={formatContractName(contract)}
-            onBack={onBack}
+            onBack={onBack} actions={<View style={styles.term}><TermLabel term={TYPE_TERMS[ticket.values.type]} /></View>}
           />
         }
         footer={<TicketFooter ticket={ticket} submission={submission} />}
@@ -96,6 +106,7 @@ export default function OrderTicket({
 const styles = StyleSheet.create({
   // Half the usual gutter, so that the form and the book fit side by side at 320 points.
   content: { gap: spacing.sm, marginHorizontal: -spacing.sm, marginTop: -spacing.xs },
+  term: { maxWidth: '38%', paddingRight: spacing.md },
   types: { paddingLeft: spacing.sm, marginBottom: -spacing.xs },
   panels: { flexDirection: 'row', gap: spacing.xs },
   form: { flex: 3, minWidth: 194, padding: spacing.sm },

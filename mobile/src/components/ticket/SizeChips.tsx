@@ -2,6 +2,7 @@ import type { Lots } from '@phusa/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../theme';
 import Chip from '../common/Chip';
 
 type Props = { maxQty: Lots; value: string; onChange: (text: string) => void };
@@ -13,9 +14,7 @@ export default function SizeChips({ maxQty, value, onChange }: Props): ReactElem
   const { t } = useTranslation('ticket');
   const quantities = PERCENTS.map(percent => Math.floor((maxQty * percent) / 100));
   const selectedIndex = quantities.lastIndexOf(Number(value));
-  return (
-    <View role="radiogroup" aria-label={t('sizeShortcuts')} style={styles.row}>
-      {quantities.map((qty, index) => (
+  const chips = quantities.map((qty, index) => (
         <Chip
           key={PERCENTS[index]}
           role="radio"
@@ -25,12 +24,18 @@ export default function SizeChips({ maxQty, value, onChange }: Props): ReactElem
           onPress={() => onChange(String(qty))}
           style={styles.chip}
         />
-      ))}
+));
+  // The chips wrap in pairs when large text leaves no room for four.
+  return (
+    <View role="radiogroup" aria-label={t('sizeShortcuts')} style={styles.row}>
+      <View style={styles.pair}>{chips.slice(0, 2)}</View>
+      <View style={styles.pair}>{chips.slice(2)}</View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: 4 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
+  pair: { flexDirection: 'row', flexGrow: 1, gap: spacing.xs },
   chip: { flexGrow: 1, paddingHorizontal: 0 },
 });

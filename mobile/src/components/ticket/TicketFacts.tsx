@@ -1,4 +1,4 @@
-import { getExposure, getOpeningSide } from '@phusa/core';
+import { getExposure, getOpeningSide, wouldFillAtOnce } from '@phusa/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -27,7 +27,7 @@ export default function TicketFacts({ ticket }: Props): ReactElement {
         value={formatVnd(margin?.requiredMarginVnd ?? null)}
       />
       <FactRow testID="order-fee" label={t('fee')} value={formatVnd(margin?.feeVnd ?? null)} />
-      {margin?.spreadLossVnd ? (
+      {terms && margin && wouldFillAtOnce(terms, quote) ? (
         <FactRow label={t('spreadCost')} value={formatVnd(margin.spreadLossVnd)} />
       ) : null}
       <FactRow

@@ -1,10 +1,9 @@
-import { type OrderType, TIMES_IN_FORCE, valueAccount } from '@phusa/core';
+import { TIMES_IN_FORCE, valueAccount } from '@phusa/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { GlossaryTerm } from '../../i18n/messages/glossary';
+import { StyleSheet, View } from 'react-native';
 import { useFormatters } from '../../i18n/useFormatters';
 import ChipGroup from '../common/ChipGroup';
-import TermLabel from '../common/TermLabel';
 import Figure from '../trade/Figure';
 import LevelField from './LevelField';
 import MarketPriceBox from './MarketPriceBox';
@@ -16,13 +15,6 @@ import type { Ticket } from './useTicket';
 
 type Props = { ticket: Ticket };
 
-const TYPE_TERMS: Record<OrderType, GlossaryTerm> = {
-  Market: 'marketOrder',
-  Limit: 'limitOrder',
-  StopLoss: 'stopLoss',
-  TakeProfit: 'takeProfit',
-  TrailingStop: 'trailingStop',
-};
 
 /** The column beside the book. */
 export default function TicketFields({ ticket }: Props): ReactElement {
@@ -60,8 +52,12 @@ export default function TicketFields({ ticket }: Props): ReactElement {
           onChange={timeInForce => ticket.form.setValue('timeInForce', timeInForce)}
         />
       ) : null}
-      <Figure label={t('freeMargin')} value={formatVnd(freeMarginVnd)} />
-      <TermLabel term={TYPE_TERMS[values.type]} />
+      <View style={styles.bottom}><Figure label={t('freeMargin')} value={formatVnd(freeMarginVnd)} /></View>
+      
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  bottom: { marginTop: 'auto' },
+});

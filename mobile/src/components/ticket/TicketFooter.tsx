@@ -20,9 +20,7 @@ export default function TicketFooter({ ticket, submission }: Props): ReactElemen
   const connectionError = useConnectionError(values.type);
   return (
     <>
-      {submission.unconfirmedOrder ? (
-        <UnconfirmedOrderNotice entry={submission.unconfirmedOrder} />
-      ) : null}
+      {submission.earlierOrders.map(entry => <UnconfirmedOrderNotice key={entry.id} entry={entry} />)}
       {connectionError ? (
         <Notice tone="caution" message={connectionError} />
       ) : (

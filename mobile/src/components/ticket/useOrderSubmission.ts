@@ -19,8 +19,8 @@ type Options = {
 export type OrderSubmission = {
   submitOrder: (input: OrderInput) => void;
   isBusy: boolean;
-  /** Set while an earlier request with this form's id has no known outcome. */
-  unconfirmedOrder: UnconfirmedOrder | null;
+  /** Earlier orders for `symbol` that the user must know about before sending another. */
+  earlierOrders: UnconfirmedOrder[];
   refusal: Refusal | null;
   clearRefusal: () => void;
 };
@@ -73,14 +73,15 @@ export function useOrderSubmission({ symbol, command, onPlaced }: Options): Orde
   }, [entry]);
 
   const refusal = mutation.error instanceof Refusal ? mutation.error : null;
-  const isAwaitingFirstReply = isOnlySender && mutation.isPending;
+  const hasTimedOut = mutation.isError && !refusal;
+const ownEntry = isOnlySender && !hasTimedOut ? entry : null;
   return {
     submitOrder(input) {
       Keyboard.dismiss();
       mutation.mutate(input);
     },
     isBusy: mutation.isPending || isPlaced,
-    unconfirmedOrder: entry && isOutcomeUnknown(entry) && !isAwaitingFirstReply ? entry : null,
+    earlierOrders: entries.filter(other => other.symbol === symbol && other !== ownEntry),
     refusal,
     clearRefusal() {
       if (refusal) {

@@ -69,9 +69,7 @@ export default function CloseSheet({ position, onClose }: Props): ReactElement {
 
   const footer = (
     <>
-      {submission.unconfirmedOrder ? (
-        <UnconfirmedOrderNotice entry={submission.unconfirmedOrder} />
-      ) : null}
+      {submission.earlierOrders.map(entry => <UnconfirmedOrderNotice key={entry.id} entry={entry} />)}
       <CommandError
         connectionError={connectionError}
         previewRefusal={refusal}

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { TextVariant, Tone } from '../../theme';
 import AppText from '../common/AppText';
 
@@ -21,7 +21,7 @@ export default function Figure({
   ...valueProps
 }: Props): ReactElement {
   return (
-    <View accessible>
+    <View accessible style={styles.figure}>
       <AppText variant="micro" tone="secondary" align={align}>
         {label}
       </AppText>
@@ -31,3 +31,7 @@ export default function Figure({
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  figure: { flexShrink: 1 },
+});

@@ -106,6 +106,6 @@ function compareOrders(first: Order, second: Order): number {
 
 const styles = StyleSheet.create({
   toolbar: { marginBottom: -spacing.sm },
-  hint: { flexShrink: 1 },
+  hint: { flex: 1, paddingVertical: spacing.xs },
   failure: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
 });

@@ -56,7 +56,7 @@ export default function OrderSummary({ order }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   summary: { gap: 2 },
-  text: { flexShrink: 1 },
+  text: { flex: 1 },
   tags: { marginTop: spacing.xs },
   time: { flexGrow: 1 },
 });

@@ -1,4 +1,4 @@
-import { type Contract, getClosingSide, getMarginCallPrice, getMarkPrice } from '@phusa/core';
+import { type Contract, getClosingSide, getMarginCallPrice, getMarginShortfall, getMarkPrice } from '@phusa/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -6,7 +6,7 @@ import { useFormatters } from '../../i18n/useFormatters';
 import { useRootNavigation } from '../../navigation/useRootNavigation';
 import { useRiskSettings } from '../../store/market';
 import { useIsOnline } from '../../store/network';
-import { useAccount, useAccountMarket } from '../../store/portfolio';
+import { useAccount, useAccountMarket, useLiveValuation } from '../../store/portfolio';
 import { spacing } from '../../theme';
 import Button from '../common/Button';
 import Card from '../common/Card';
@@ -16,6 +16,7 @@ import Figure from './Figure';
 import PositionHeader from './PositionHeader';
 import ProtectionTags from './ProtectionTags';
 import type { OpenPosition } from './usePositions';
+import { useProtection } from './useProtection';
 
 type Props = { position: OpenPosition; onProtect: () => void; onClose: () => void };
 
@@ -24,10 +25,12 @@ export default function PositionCard({ position, onProtect, onClose }: Props): R
   const { formatAveragePrice } = useFormatters();
   const navigation = useRootNavigation();
   const { contract, netQty, avgPrice } = position;
+  const protection = useProtection(position);
+  const isOnline = useIsOnline();
   const buttonProps = {
     kind: 'secondary',
     isCompact: true,
-    isDisabled: !useIsOnline(),
+    isDisabled: !isOnline,
     style: styles.button,
   } as const;
 
@@ -42,17 +45,17 @@ export default function PositionCard({ position, onProtect, onClose }: Props): R
   return (
     <Card testID="position" gap="md">
       <PositionHeader position={position} />
-      <Row isSpread isWrapping>
+      <Row isSpread style={styles.prices}>
         <Figure
           label={t('position.averagePrice')}
           value={formatAveragePrice(avgPrice, contract.tickSize)}
         />
         <LivePrices contract={contract} />
       </Row>
-      <ProtectionTags position={position} />
+      {protection ? <ProtectionTags position={position} protection={protection} /> : null}
       <ExpiryNotice position={position} />
       <Row>
-        <Button label={t('position.protect')} onPress={onProtect} {...buttonProps} />
+        <Button label={t('position.protect')} onPress={onProtect} {...buttonProps} isDisabled={!isOnline || !protection} />
         <Button label={t('position.reverse')} onPress={openReverseTicket} {...buttonProps} />
         <Button label={t('position.close')} onPress={onClose} {...buttonProps} />
       </Row>
@@ -66,6 +69,8 @@ function LivePrices({ contract: { symbol, tickSize } }: { contract: Contract }):
   const { warningRatio } = useRiskSettings();
   const account = useAccount().data;
   const market = useAccountMarket();
+  const valuation = useLiveValuation();
+  const isInMarginCall = valuation !== null && getMarginShortfall(valuation, warningRatio) > 0;
   const marginCallPrice =
     account && market ? getMarginCallPrice(account, symbol, market, warningRatio) : null;
   return (
@@ -78,12 +83,13 @@ function LivePrices({ contract: { symbol, tickSize } }: { contract: Contract }):
         testID="margin-call-price"
         align="right"
         label={t('position.marginCallPrice')}
-        value={formatPrice(marginCallPrice, tickSize)}
+        value={isInMarginCall ? t('position.marginCallReached') : formatPrice(marginCallPrice, tickSize)} tone={isInMarginCall ? 'down' : 'main'}
       />
     </>
   );
 }
 
 const styles = StyleSheet.create({
+  prices: { alignItems: 'flex-end' },
   button: { flexGrow: 1, minWidth: '25%', paddingHorizontal: spacing.xs },
 });

@@ -56,6 +56,7 @@ export default function ProtectSheet({ position, onClose }: Props): ReactElement
   const entry = { contract, side: getOpeningSide(netQty), price: Math.round(avgPrice) };
   const triggers = parseLegs(form.watch('legs'), entry);
   const refusal = triggers && findReachedLeg(triggers, getClosingSide(netQty), quote);
+  const hasEffect = stopLoss || takeProfit || LEG_NAMES.some(name => triggers?.[name] !== null);
 
   function saveLegs(): void {
     if (triggers) {
@@ -79,7 +80,7 @@ export default function ProtectSheet({ position, onClose }: Props): ReactElement
       <Button
         label={t('common:save')}
         isDisabled={
-          !form.formState.isDirty || !triggers || refusal !== null || connectionError !== null
+          !triggers || !hasEffect || refusal !== null || connectionError !== null
         }
         isBusy={protect.isPending}
         onPress={saveLegs}

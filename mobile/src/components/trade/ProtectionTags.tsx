@@ -1,21 +1,17 @@
-import { getOpenQty, type Order } from '@phusa/core';
+import { getOpenQty, type Order, type Protection } from '@phusa/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../i18n/useFormatters';
 import Row from '../common/Row';
 import Tag from '../common/Tag';
 import type { OpenPosition } from './usePositions';
-import { useProtection } from './useProtection';
 
-type Props = { position: OpenPosition };
+type Props = { position: OpenPosition; protection: Protection };
 
-export default function ProtectionTags({ position }: Props): ReactElement | null {
+export default function ProtectionTags({ position, protection }: Props): ReactElement {
   const { t } = useTranslation(['trade', 'common']);
   const { formatPrice } = useFormatters();
-  const protection = useProtection(position);
-  if (!protection) {
-    return null;
-  }
+  
 
   function describeExit(order: Order): string {
     const trigger = formatPrice(order.trigger, position.contract.tickSize);

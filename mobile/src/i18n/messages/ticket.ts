@@ -3,6 +3,7 @@ export const en = {
   orderType: 'Order type',
   price: 'Price',
   marketPrice: 'Best on offer',
+marketPriceHint: 'Fills at once, and the price is not guaranteed',
   trigger: 'Trigger price',
   trailDistance: 'Trail (ticks)',
   trailHint: '{{distance}} from the best price reached',
@@ -31,6 +32,7 @@ export const en = {
   confirm: 'Confirm {{side}}',
   sentence: {
     incomplete: 'Complete the order to see what will happen.',
+reduceOnly: 'Reduce only: {{sentence}}',
     market: '{{side}} {{lots}} now, at about {{price}}.',
     limit: {
       Buy: 'Buy {{lots}} at {{price}} or lower, {{validity}}.',
@@ -70,7 +72,7 @@ export const en = {
     malformedPrice: 'Use digits and one decimal mark, with no thousands separator.',
     nonPositivePrice: 'The price must be above zero.',
     offTick: 'The price moves in steps of {{tickSize}}.',
-    atMarket: '{{price}} is the last price',
+    atMarket: '{{price}} is level with the market’s last price',
     aboveMarket_one: '{{price}} is 1 tick above the market ({{percent}})',
     aboveMarket_other: '{{price}} is {{distance}} ticks above the market ({{percent}})',
     belowMarket_one: '{{price}} is 1 tick below the market ({{percent}})',
@@ -83,6 +85,7 @@ export const vi: typeof en = {
   orderType: 'Loại lệnh',
   price: 'Giá đặt',
   marketPrice: 'Giá tốt nhất',
+marketPriceHint: 'Khớp ngay, giá khớp không được bảo đảm',
   trigger: 'Giá kích hoạt',
   trailDistance: 'Khoảng bám (bước giá)',
   trailHint: 'Cách mức giá tốt nhất {{distance}}',
@@ -111,6 +114,7 @@ export const vi: typeof en = {
   confirm: 'Xác nhận {{side}}',
   sentence: {
     incomplete: 'Hãy nhập đủ thông tin để xem trước lệnh.',
+reduceOnly: 'Chỉ giảm vị thế: {{sentence}}',
     market: '{{side}} ngay {{lots}} ở giá khoảng {{price}}.',
     limit: {
       Buy: 'Mua {{lots}} ở giá {{price}} hoặc thấp hơn, {{validity}}.',
@@ -150,7 +154,7 @@ export const vi: typeof en = {
     malformedPrice: 'Chỉ dùng chữ số và một dấu thập phân, không phân cách hàng nghìn.',
     nonPositivePrice: 'Giá phải lớn hơn 0.',
     offTick: 'Giá phải theo bước {{tickSize}}.',
-    atMarket: '{{price}} bằng giá khớp gần nhất',
+    atMarket: '{{price}} bằng giá khớp gần nhất của thị trường',
     aboveMarket_one: '{{price}} cao hơn thị trường 1 bước giá ({{percent}})',
     aboveMarket_other: '{{price}} cao hơn thị trường {{distance}} bước giá ({{percent}})',
     belowMarket_one: '{{price}} thấp hơn thị trường 1 bước giá ({{percent}})',

@@ -69,6 +69,7 @@ export const en = {
     averagePrice: 'Average price',
     lastPrice: 'Last price',
     marginCallPrice: 'Margin call at',
+marginCallReached: 'Reached',
     unprotected_one: '1 lot has no stop',
     unprotected_other: '{{count}} lots have no stop',
     protect: 'SL/TP',
@@ -191,6 +192,7 @@ export const vi: typeof en = {
     averagePrice: 'Giá trung bình',
     lastPrice: 'Giá hiện tại',
     marginCallPrice: 'Giá gọi ký quỹ',
+marginCallReached: 'Đã chạm',
     unprotected_one: '1 lot chưa có cắt lỗ',
     unprotected_other: '{{count}} lot chưa có cắt lỗ',
     protect: 'SL/TP',
@@ -240,5 +242,5 @@ export const vi: typeof en = {
     refusedTitle: 'Chưa đặt được: {{order}}',
     stopChecking: 'Ngừng kiểm tra',
   },
-  noReply: 'Chưa có phản hồi, nên thay đổi có thể đã được ghi nhận. Bạn có thể lưu lại.',
+  noReply: 'Chưa có phản hồi, nên thay đổi có thể đã được ghi nhận. Bạn có thể bấm lưu lần nữa.',
 };
