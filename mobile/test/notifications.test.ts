@@ -62,6 +62,12 @@ test.each([
   expect(listener).toHaveBeenCalledTimes(1);
 });
 
+test('clears the system tray', async () => {
+  await notifications.clearNotifications();
+
+  expect(notifee.cancelAllNotifications).toHaveBeenCalledWith();
+});
+
 test('does not report a dismissal as a press', () => {
   const listener = jest.fn();
   notifications.addPressListener(listener);

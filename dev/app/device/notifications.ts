@@ -24,5 +24,6 @@ export const notifications: Notifications = {
     currentBanner = document.body.appendChild(banner);
     setTimeout(() => banner.remove(), DISPLAY_DURATION_MS);
   },
+  clearNotifications: async () => currentBanner?.remove(),
   addPressListener: () => () => {},
 };

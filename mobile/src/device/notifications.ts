@@ -24,6 +24,8 @@ export type Notifications = {
   openSettings: () => Promise<void>;
   /** Does nothing without permission. */
   showNotification: (notification: LocalNotification) => Promise<void>;
+  /** Removes every notification from the system tray. */
+  clearNotifications: () => Promise<void>;
   /** Returns the function that removes `listener`. */
   addPressListener: (listener: () => void) => () => void;
 };
@@ -56,6 +58,7 @@ export const notifications: Notifications = {
       },
     });
   },
+  clearNotifications: () => notifee.cancelAllNotifications(),
   addPressListener(listener) {
     pressListeners.add(listener);
     return () => pressListeners.delete(listener);

@@ -48,5 +48,13 @@ export default function InboxNotifier(): null {
     [notifications, navigation],
   );
 
+  // Signing out unmounts this, and the tray must not keep the user's trades.
+  useEffect(
+    () => () => {
+      notifications.clearNotifications().catch(crashReporter.reportError);
+    },
+    [notifications, crashReporter],
+  );
+
   return null;
 }
