@@ -4,6 +4,8 @@ import { join } from 'node:path';
 import { readMarket } from '@phusa/backend/market/readMarket';
 import { getContracts } from '@phusa/backend/store/collections';
 import { isMarketLive, WEEKDAYS } from '@phusa/core';
+import { GrpcStatus } from 'firebase-admin/firestore';
+import pRetry from 'p-retry';
 import { buildContract } from '../../core/test/builders';
 import { createSampleUser } from '../../dev/accounts/createSampleUser';
 import { getLocalUrl, HOST } from '../../dev/stack/addresses';
@@ -44,7 +46,7 @@ export async function startDeployment(symbols, contractOverrides = {}) {
     },
     async createTrader(balanceVnd) {
       const user = await createSampleUser(context, { phone: createPhoneNumber(), balanceVnd });
-      return { id: user.id, call: createInProcessClient(context, user) };
+      return { id: user.id, call: createRetryingClient(context, user) };
     },
     async arePricesLive() {
       const market = await readMarket(context.db, symbols);
@@ -59,6 +61,20 @@ export async function startDeployment(symbols, contractOverrides = {}) {
       rmSync(stateDirectory, { recursive: true });
     },
   };
+}
+
+/**
+ * The Firestore emulator can answer a commit with CANCELLED just as a gateway's listeners die.
+ * The outcome is then unknown, so the request is repeated under the same id.
+ */
+function createRetryingClient(context, user) {
+  const call = createInProcessClient(context, user);
+  return (name, request) =>
+    pRetry(() => call(name, request), {
+      retries: 5,
+      minTimeout: 100,
+      shouldRetry: ({ error }) => error.code === GrpcStatus.CANCELLED,
+    });
 }
 
 function writeSettings(context, venue, stateDirectory) {
