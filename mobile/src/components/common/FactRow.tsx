@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import type { GlossaryTerm } from '../../i18n/messages/glossary';
-import { colors, spacing, type Tone } from '../../theme';
+import { colors, MIN_TAP_SIZE, spacing, type Tone } from '../../theme';
 import AppText from './AppText';
 import Row from './Row';
 import TermLabel from './TermLabel';
@@ -42,7 +42,7 @@ export default function FactRow({ label, value, tone, term, testID }: Props): Re
 
 const styles = StyleSheet.create({
   row: {
-    minHeight: 36,
+    minHeight: MIN_TAP_SIZE,
     flexWrap: 'wrap',
     alignContent: 'center',
     borderBottomWidth: 1,
