@@ -1,9 +1,7 @@
 import { describe, expect, test } from 'vitest';
 import { DAY_MS, MARKET_ORDER_TIMEOUT_MS } from '../src';
-import { buildContract } from './builders';
 import { createTradingModel, START_TIME } from './tradingModel';
 
-const { symbol } = buildContract();
 const RESTING_BUY = { id: 'a', side: 'Buy', type: 'Limit', qty: 3, price: 186 };
 const ONE_LOT_AT_186 = { bid: 185.95, ask: 186, last: 186, size: 1 };
 
@@ -31,7 +29,14 @@ describe('reports out of order', () => {
   test('a cancel report that overtakes a fill does not let an exit be sent twice', () => {
     const model = createTradingModel();
     model.placeAndSettle({ id: 'a', side: 'Buy', qty: 2 });
-    model.placeAndSettle({ id: 'x', side: 'Sell', type: 'Limit', qty: 2, price: 188, reduceOnly: true });
+    model.placeAndSettle({
+      id: 'x',
+      side: 'Sell',
+      type: 'Limit',
+      qty: 2,
+      price: 188,
+      reduceOnly: true,
+    });
     model.place({ id: 'close', side: 'Sell', qty: 2, reduceOnly: true });
     model.printMarket({ bid: 188, ask: 188.05, last: 188, size: 1 });
     model.printMarket({ bid: 187, ask: 187.05, last: 187 });
@@ -82,7 +87,9 @@ describe('reports out of order', () => {
     model.clock.advance(DAY_MS);
     model.printMarket(ONE_LOT_AT_186);
 
-    model.settle(fills => fills.map(fill => ({ ...fill, execution: { ...fill.execution, executionId: '1' } })));
+    model.settle(fills =>
+      fills.map(fill => ({ ...fill, execution: { ...fill.execution, executionId: '1' } })),
+    );
 
     expect(model.getNetQty()).toBe(2);
   });
@@ -118,7 +125,11 @@ describe('requests', () => {
 
     answerMessage(model, 'RequestRejected');
 
-    expect(model.state.orders.a).toMatchObject({ status: 'Working', price: 3720, pendingRequest: null });
+    expect(model.state.orders.a).toMatchObject({
+      status: 'Working',
+      price: 3720,
+      pendingRequest: null,
+    });
     expect(model.state.account.usedMarginVnd).toBe(12_000_000);
     expect(model.state.notices).toMatchObject([{ kind }]);
   });
@@ -190,7 +201,10 @@ describe('a claimed message that never reached the exchange', () => {
 
     recoverFromLoss(model);
 
-    expect(model.state.orders.a).toMatchObject({ status: 'Rejected', rejectReason: 'ExchangeUnavailable' });
+    expect(model.state.orders.a).toMatchObject({
+      status: 'Rejected',
+      rejectReason: 'ExchangeUnavailable',
+    });
   });
 
   test('a fired stop is sent again', () => {

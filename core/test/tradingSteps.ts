@@ -1,6 +1,14 @@
 import fc from 'fast-check';
 import { expect } from 'vitest';
-import { getClosableQty, getExposure, getOpenQty, getSideSign, isOpenOrder, ORDER_TYPES, SIDES } from '../src';
+import {
+  getClosableQty,
+  getExposure,
+  getOpenQty,
+  getSideSign,
+  isOpenOrder,
+  ORDER_TYPES,
+  SIDES,
+} from '../src';
 
 const TICK_SIZE = 0.05;
 
@@ -9,9 +17,12 @@ const optionalOffset = fc.option(offset, { freq: 2 });
 const qty = fc.integer({ min: 1, max: 4 });
 
 /** Returns random things that a client, the market or the gateway does. Prices are offsets in ticks from the last trade. */
-export function createStepArbitrary(symbols: string[]) {
+export function createStepArbitrary(symbols: string[], orderOverrides = {}) {
   const symbol = fc.constantFrom(...symbols);
-  const defineStep = (weight, kind, fields) => ({ weight, arbitrary: fc.record({ kind: fc.constant(kind), ...fields }) });
+  const defineStep = (weight, kind, fields) => ({
+    weight,
+    arbitrary: fc.record({ kind: fc.constant(kind), ...fields }),
+  });
   return fc.oneof(
     defineStep(12, 'place', {
       symbol,
@@ -22,13 +33,18 @@ export function createStepArbitrary(symbols: string[]) {
       reduceOnly: fc.boolean(),
       stopLossOffset: optionalOffset,
       takeProfitOffset: optionalOffset,
+      ...orderOverrides,
     }),
     defineStep(7, 'market', {
       symbol,
       moveTicks: fc.oneof(fc.integer({ min: -6, max: 6 }), fc.integer({ min: -40, max: 40 })),
       size: fc.constantFrom(1, 2, 3, 1000),
     }),
-    defineStep(3, 'amend', { orderIndex: fc.nat(), qty, moveTicks: fc.integer({ min: -6, max: 6 }) }),
+    defineStep(3, 'amend', {
+      orderIndex: fc.nat(),
+      qty,
+      moveTicks: fc.integer({ min: -6, max: 6 }),
+    }),
     defineStep(2, 'cancel', { orderIndex: fc.nat() }),
     defineStep(1, 'closeSession', { symbol }),
     defineStep(1, 'restart', {}),
@@ -75,20 +91,29 @@ export function assertAccountInvariants({ account, orders, fills, ledger, exchan
 
   expect(account.balanceVnd).toBe(sumBy(ledger, entry => entry.amountVnd));
   expect(account.openOrderCount).toBe(openOrders.length);
-  expect(exchangeOrders.filter(order => order.status === 'Working').map(order => order.clientOrderId).sort()).toEqual(
-    openOrders.flatMap(order => order.exchangeOrder?.clientOrderId ?? []).sort(),
-  );
+  expect(
+    exchangeOrders
+      .filter(order => order.status === 'Working')
+      .map(order => order.clientOrderId)
+      .sort(),
+  ).toEqual(openOrders.flatMap(order => order.exchangeOrder?.clientOrderId ?? []).sort());
 
   for (const symbol of new Set(orders.map(order => order.symbol))) {
     const inSymbol = items => items.filter(item => item.symbol === symbol);
-    const sumPlainQty = side => sumBy(inSymbol(openOrders).filter(order => order.side === side && !order.reduceOnly), getOpenQty);
+    const sumPlainQty = side =>
+      sumBy(
+        inSymbol(openOrders).filter(order => order.side === side && !order.reduceOnly),
+        getOpenQty,
+      );
     const exposure = getExposure(account, symbol);
     expect(exposure).toMatchObject({
       netQty: sumBy(inSymbol(fills), fill => getSideSign(fill.side) * fill.qty),
       openBuyQty: sumPlainQty('Buy'),
       openSellQty: sumPlainQty('Sell'),
     });
-    expect(exposure.netQty).toBe(sumBy(inSymbol(exchangeOrders), order => getSideSign(order.side) * order.filledQty));
+    expect(exposure.netQty).toBe(
+      sumBy(inSymbol(exchangeOrders), order => getSideSign(order.side) * order.filledQty),
+    );
   }
 
   for (const order of openOrders) {
@@ -97,7 +122,9 @@ export function assertAccountInvariants({ account, orders, fills, ledger, exchan
       expect(openOrders.map(({ id }) => id)).toContain(order.parentId);
     } else if (order.reduceOnly) {
       expect(getOpenQty(order)).toBeGreaterThan(0);
-      expect(getOpenQty(order)).toBeLessThanOrEqual(getClosableQty(getExposure(account, order.symbol), order.side));
+      expect(getOpenQty(order)).toBeLessThanOrEqual(
+        getClosableQty(getExposure(account, order.symbol), order.side),
+      );
     }
   }
 }
@@ -109,7 +136,9 @@ export function assertReduceOnlyNeverOpened({ orders, fills, reports }) {
     const { orderId } = fills.find(fill => fill.executionId === execution.executionId);
     const netQty = netQtys[symbol] ?? 0;
     if (orders.find(order => order.id === orderId).reduceOnly) {
-      expect(execution.qty, `fill of ${orderId}`).toBeLessThanOrEqual(getClosableQty({ netQty }, side));
+      expect(execution.qty, `fill of ${orderId}`).toBeLessThanOrEqual(
+        getClosableQty({ netQty }, side),
+      );
     }
     netQtys[symbol] = netQty + getSideSign(side) * execution.qty;
   }

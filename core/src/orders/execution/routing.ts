@@ -1,6 +1,6 @@
 import { type AccountDraft, findOpenOrder, listOpenOrders, visitOpenOrders } from '../draft';
 import { applyOrderEvent } from '../lifecycle';
-import { isMarketOpen } from '../marketState';
+import { isMarketLive, isMarketOpen } from '../marketState';
 import { isOnSameSide, wouldFillAtOnce } from '../sides';
 import type { Order } from '../types';
 import { claimCancel, claimNewOrder, claimReplace } from './claims';
@@ -87,11 +87,16 @@ function mustWait(draft: AccountDraft, order: Order): boolean {
     other => isClaimed(other) && isOnSameSide(other, order),
   );
   const involvesExit = order.reduceOnly || claimedOrders.some(other => other.reduceOnly);
-  // Prices can arrive before reports: a resting order that the book crosses has a fill on its way.
-  const quote = draft.market.quotes.get(order.symbol);
-  const isFillExpected =
-    order.price === null && claimedOrders.some(other => wouldFillAtOnce(other, quote));
-  return involvesExit && (isFillExpected || claimedOrders.some(isAwaitingExchange));
+  const isUnsettled = (other: Order): boolean =>
+    isAwaitingExchange(other) || isFillExpected(draft, other);
+  return involvesExit && claimedOrders.some(isUnsettled);
+}
+
+/** Prices can arrive before reports: a resting order that a fresh book crosses has a fill on its way. */
+function isFillExpected({ market }: AccountDraft, order: Order): boolean {
+  return (
+    isMarketLive(market, order.symbol) && wouldFillAtOnce(order, market.quotes.get(order.symbol))
+  );
 }
 
 function sendTerms(draft: AccountDraft, order: Order, createExchangeOrderId: () => string): void {
