@@ -14,7 +14,7 @@ const incomingRowSchema = z.object({
   memo: z.string().max(1000).nullish(),
   senderName: z.string().trim().max(200).nullish(),
   senderAccountNumber: z.string().trim().max(40).nullish(),
-  postedAt: z.iso.datetime({ offset: true }),
+  postedAt: z.iso.datetime({ offset: true, error: 'Expected a time with its UTC offset, such as 2027-01-07T22:32:01+07:00' }),
 });
 
 const outgoingRowSchema = z.object({ direction: z.literal('out'), reference: bankReferenceSchema });

@@ -60,8 +60,9 @@ export default function AmountField({
       onSelectionChange={({ nativeEvent: { selection } }) => {
         isAllSelected.current = value !== '' && selection.end - selection.start === value.length;
       }}
+      style={styles.input}
       trailing={
-        <Row style={styles.trailing}>
+        <Row gap="xs" style={styles.trailing}>
           <AppText tone="secondary">₫</AppText>
           {trailing}
         </Row>
@@ -71,5 +72,6 @@ export default function AmountField({
 }
 
 const styles = StyleSheet.create({
+  input: { paddingRight: 0 },
   trailing: { paddingRight: spacing.md },
 });

@@ -81,7 +81,7 @@ export const vi: typeof en = {
   },
   calendar: {
     title: 'Chọn khoảng ngày',
-    open: 'Đổi ngày',
+    open: 'Đổi',
     pickFirst: 'Chạm vào ngày bắt đầu, rồi ngày kết thúc.',
     pickLast: 'Tiếp theo, chạm vào ngày kết thúc.',
     monthPattern: "'Tháng' M/yyyy",

@@ -164,7 +164,7 @@ export const vi: typeof en = {
   },
   withdraw: {
     title: 'Rút tiền',
-    subtitle: 'Về tài khoản ngân hàng chính chủ',
+    subtitle: 'Về tài khoản chính chủ',
     destination: 'Tài khoản nhận',
     manageLinks: 'Quản lý',
     all: 'Tối đa',
