@@ -65,11 +65,11 @@ test('the chart shows the position with its live P/L, its Take Profit and an ale
 }) => {
   const { contract } = await openChartWithOrder(page, { type: 'Market', takeProfit: 250 }, 186);
   const pane = page.getByTestId('price-pane');
-  await expect(pane).toContainText('Long 2 0 ₫');
+  await expect(pane).toContainText('Long 2 · 0 ₫');
   await setMarket(contract, { bid: 187.5, ask: 187.55, last: 187.5 });
 
-  await expect(pane).toContainText('Long 2 +2,000,000 ₫');
-  await expect(pane).toContainText('Alert 186.00');
+  await expect(pane).toContainText('Long 2 · +2,000,000 ₫');
+  await expect(pane).toContainText('Alert · 186.00');
   await expect(page.getByRole('slider', { name: 'Sell 2 · Take Profit' })).toBeInViewport();
 });
 

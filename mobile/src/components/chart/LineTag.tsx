@@ -15,7 +15,7 @@ export default function LineTag({ tone, icon, title, children }: Props): ReactEl
       {icon ? <Icon glyph={icon} size={12} tone={tone} /> : null}
       <AppText variant="micro" weight="semibold">
         <AppText variant="micro" tone={tone}>
-          {`${title}  `}
+          {`${title} · `}
         </AppText>
         {children}
       </AppText>
