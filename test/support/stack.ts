@@ -7,6 +7,9 @@ import { trackProject } from '../indexes/indexUsage';
 let sharedContext;
 
 export function getPorts() {
+  if (!process.env.PHUSA_TEST_PORT) {
+    throw new Error('PHUSA_TEST_PORT is not set: no test stack is running');
+  }
   return getConsecutivePorts(Number(process.env.PHUSA_TEST_PORT));
 }
 
