@@ -31,12 +31,17 @@ describe('phone numbers', () => {
     expect(normalizePhone('845123456')).toBe('+84845123456');
   });
 
-  test.each(['', '091234567', '09123456789', '01681234567', '02438251234', '+12025550123', '0912345678x'])(
-    '"%s" is not a Vietnamese mobile number',
-    text => {
-      expect(normalizePhone(text)).toBeNull();
-    },
-  );
+  test.each([
+    '',
+    '091234567',
+    '09123456789',
+    '01681234567',
+    '02438251234',
+    '+12025550123',
+    '0912345678x',
+  ])('"%s" is not a Vietnamese mobile number', text => {
+    expect(normalizePhone(text)).toBeNull();
+  });
 
   test('a number is displayed in national format', () => {
     expect(formatPhone('+84912345678')).toBe('0912 345 678');
@@ -46,14 +51,19 @@ describe('phone numbers', () => {
 describe('ID details', () => {
   const now = Date.parse('2027-03-05T00:00:00+07:00');
 
-  test.each(['05/03/1990', '5/3/1990', '05-03-1990', '05.03.1990', '05031990', '1990-03-05', ' 5 3 1990 '])(
-    'the birth date "%s" is 5 March 1990',
-    birthDate => {
-      expect(parseIdDetails({ idNumber: '001 090 123 456', birthDate }, now)).toEqual({
-        details: { idNumber: '001090123456', birthDate: '1990-03-05' },
-      });
-    },
-  );
+  test.each([
+    '05/03/1990',
+    '5/3/1990',
+    '05-03-1990',
+    '05.03.1990',
+    '05031990',
+    '1990-03-05',
+    ' 5 3 1990 ',
+  ])('the birth date "%s" is 5 March 1990', birthDate => {
+    expect(parseIdDetails({ idNumber: '001 090 123 456', birthDate }, now)).toEqual({
+      details: { idNumber: '001090123456', birthDate: '1990-03-05' },
+    });
+  });
 
   test.each([
     ['123456789', '05/03/1990', 'InvalidIdNumber'],
@@ -113,12 +123,19 @@ describe('banks', () => {
     expect(new Set(BANKS.map(bank => bank.code)).size).toBe(BANKS.length);
   });
 
-  test.each(['vcb', 'Viet Com', 'ngoai thuong', 'NGOẠI THƯƠNG'])('"%s" finds Vietcombank', query => {
-    expect(searchBanks(query)[0].code).toBe('970436');
-  });
+  test.each(['vcb', 'Viet Com', 'ngoai thuong', 'NGOẠI THƯƠNG'])(
+    '"%s" finds Vietcombank',
+    query => {
+      expect(searchBanks(query)[0].code).toBe('970436');
+    },
+  );
 
   test('an account number keeps its leading zeros and letters', () => {
-    const typed = { bankCode: '970436', accountNumber: '0011-00 ab.123', holderName: 'Đỗ  Thị Ưng' };
+    const typed = {
+      bankCode: '970436',
+      accountNumber: '0011-00 ab.123',
+      holderName: 'Đỗ  Thị Ưng',
+    };
 
     expect(bankAccountSchema.parse(typed)).toEqual({
       bankCode: '970436',

@@ -12,7 +12,10 @@ import { DEFAULT_FIRST_PORT, getConsecutivePorts } from '../stack/addresses';
 const device = { ...nativeAdapters, crashReporter: consoleCrashReporter };
 
 const createFirebase: FirebaseFactory = tokenStore =>
-  createEmulatedFirebase(getConsecutivePorts(DEFAULT_FIRST_PORT), createPhonePersistence(tokenStore));
+  createEmulatedFirebase(
+    getConsecutivePorts(DEFAULT_FIRST_PORT),
+    createPhonePersistence(tokenStore),
+  );
 
 /** The real native adapters, on the emulators of `npm run dev`. */
 function PhoneApp(): ReactElement {

@@ -5,7 +5,9 @@ import WebPage from '../src/device/WebPage';
 jest.mock('react-native-webview', () => ({ WebView: jest.fn(() => null) }));
 
 function renderWebPage(onLoadError = jest.fn()) {
-  render(<WebPage url="https://kyc.example.com/page#token" label="eKYC" onLoadError={onLoadError} />);
+  render(
+    <WebPage url="https://kyc.example.com/page#token" label="eKYC" onLoadError={onLoadError} />,
+  );
   return WebView.mock.lastCall[0];
 }
 

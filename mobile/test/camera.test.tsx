@@ -67,7 +67,9 @@ test('the native memory of the photo and its copies is released', async () => {
 
   await renderViewfinder(async () => photo).capturePhoto();
 
-  expect([photo, ...photo.images].map(({ dispose }) => dispose.mock.calls.length)).toEqual([1, 1, 1]);
+  expect([photo, ...photo.images].map(({ dispose }) => dispose.mock.calls.length)).toEqual([
+    1, 1, 1,
+  ]);
 });
 
 test('a capture that the system cancels is rejected', async () => {

@@ -179,6 +179,15 @@ test('signing out clears secure storage, snapshots, shared files and the Firebas
   expect(connection.close).toHaveBeenCalledTimes(1);
 });
 
+test('an unlock that completes after a sign-out opens nothing', async () => {
+  const controller = await startApp();
+  await controller.signOut();
+
+  await controller.unlock();
+
+  expect(controller.getValue().phase).toBe('signedOut');
+});
+
 test('a lock before a PIN exists signs out', async () => {
   storedItems.clear();
   const controller = await signIn();

@@ -15,7 +15,7 @@ test('a complete file gives the Firebase and Sentry settings', () => {
 });
 
 test('every missing setting is named', () => {
-  expect(() => parseSettings({ ...COMPLETE_FILE, firebaseApiKey: ' ', sentryDsn: undefined })).toThrow(
-    'mobile/settings.json has no value for firebaseApiKey, sentryDsn',
-  );
+  expect(() =>
+    parseSettings({ ...COMPLETE_FILE, firebaseApiKey: ' ', sentryDsn: undefined }),
+  ).toThrow('mobile/settings.json has no value for firebaseApiKey, sentryDsn');
 });

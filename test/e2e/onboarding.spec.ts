@@ -7,6 +7,7 @@ import {
 } from '../support/applicants';
 import { listTestContract } from '../support/market';
 import { runCommand } from '../support/stack';
+import { createPhoneNumber, readLatestOtp } from '../support/users';
 import { expect, test } from './support/fixtures';
 import { openContract } from './support/markets';
 import {
@@ -20,7 +21,7 @@ import {
   takePhoto,
   takePhotos,
 } from './support/onboarding';
-import { restartApp, setDeviceSetting, signIn } from './support/signIn';
+import { getPhoneField, openApp, restartApp, setDeviceSetting, signIn } from './support/signIn';
 import { getButton, getField } from './support/ticket';
 
 async function resumeOnboarding(page) {
@@ -28,7 +29,9 @@ async function resumeOnboarding(page) {
   await getButton(page, 'Continue registration').tap();
 }
 
-test('check 1: a new client is "Pending review" and cannot buy until approved', async ({ page }) => {
+test('check 1: a new client is "Pending review" and cannot buy until approved', async ({
+  page,
+}) => {
   const { symbol } = await listTestContract();
 
   const applicant = await openAccount(page);
@@ -41,6 +44,21 @@ test('check 1: a new client is "Pending review" and cannot buy until approved', 
 
   await runCommand('approveKyc', getDecisionRequest(applicant));
   await expect(getButton(page, 'Buy')).toBeEnabled();
+});
+
+test('registration sends no code until both consents are given', async ({ page }) => {
+  const phone = createPhoneNumber();
+  await openApp(page);
+  await getPhoneField(page).fill(phone);
+  await getButton(page, 'Register').tap();
+  await getField(page, 'Full name').fill('Nguyễn Văn An');
+  await getField(page, 'Email').fill('an@example.com');
+  await page.getByRole('checkbox').first().tap();
+
+  await getButton(page, 'Continue').tap();
+
+  await expect(page.getByRole('alert')).toHaveText([/We need this/, /Tick both boxes/]);
+  expect(await readLatestOtp(phone)).toBeUndefined();
 });
 
 test('a denied camera gets the reason and a link to the settings', async ({ page }) => {
@@ -69,7 +87,9 @@ test('a failed upload keeps the photo, and a restart resumes at the next one', a
   await expect(page.getByRole('heading', { name: PHOTO_TITLES[1] })).toBeVisible();
 });
 
-test('the eKYC page shows a retaken photo and names what is wrong with the details', async ({ page }) => {
+test('the eKYC page shows a retaken photo and names what is wrong with the details', async ({
+  page,
+}) => {
   await signIn(page, await createApplicantWithPhotos());
   await resumeOnboarding(page);
   const selfie = getButton(getKycPage(page), 'Selfie').locator('img');

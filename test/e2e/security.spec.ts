@@ -101,7 +101,9 @@ test('signing out of all devices ends this session and the others', async ({ pag
   await expect(user.call('closeAccount', {})).rejects.toMatchObject({ code: 'SessionRevoked' });
 });
 
-test('an empty account is closed after the PIN, which is asked above the sheet', async ({ page }) => {
+test('an empty account is closed after the PIN, which is asked above the sheet', async ({
+  page,
+}) => {
   const user = await createTestUser();
   await signIn(page, user);
   await openAccountRow(page, 'Security');

@@ -31,9 +31,13 @@ function createFundedUser() {
   return createTestUser({ balanceVnd: 7_000_000 });
 }
 
+/** Lists what the app has stored, without the settings of the simulated phone. */
 function listStorageKeys(page, valuePattern = /./) {
   return page.evaluate(
-    pattern => Object.keys(localStorage).filter(key => pattern.test(localStorage[key])),
+    pattern =>
+      Object.keys(localStorage).filter(
+        key => !key.startsWith('device:') && pattern.test(localStorage[key]),
+      ),
     valuePattern,
   );
 }
@@ -45,7 +49,9 @@ function setVisibility(page, visibilityState) {
   }, visibilityState);
 }
 
-test('the refresh token is in secure storage only, and signing out leaves nothing', async ({ page }) => {
+test('the refresh token is in secure storage only, and signing out leaves nothing', async ({
+  page,
+}) => {
   await signIn(page, await createFundedUser());
   await expectLiveBalance(page);
   expect(await listStorageKeys(page, /refreshToken/)).toEqual(['secureStorage:tokens']);
@@ -57,7 +63,9 @@ test('the refresh token is in secure storage only, and signing out leaves nothin
   expect(await listStorageKeys(page)).toEqual([]);
 });
 
-test('biometrics fall back to the PIN, and five wrong PINs across a restart to OTP', async ({ page }) => {
+test('biometrics fall back to the PIN, and five wrong PINs across a restart to OTP', async ({
+  page,
+}) => {
   const user = await createFundedUser();
   await signInWithBiometrics(page, user);
 
@@ -73,7 +81,10 @@ test('biometrics fall back to the PIN, and five wrong PINs across a restart to O
   });
 
   await test.step('the count of wrong PINs survives a restart', async () => {
-    for (const attemptCounts of [[4, 3], [2, 1]]) {
+    for (const attemptCounts of [
+      [4, 3],
+      [2, 1],
+    ]) {
       await page.reload();
       for (const attemptsLeft of attemptCounts) {
         await enterPin(page, WRONG_PIN);
@@ -94,9 +105,26 @@ test('biometrics fall back to the PIN, and five wrong PINs across a restart to O
   });
 });
 
-test('a start without the servers unlocks, and the session works once they are back', async ({ page }) => {
+test('a forgotten PIN leads to sign-in with the number filled in', async ({ page }) => {
+  const user = await createTestUser();
+  await signIn(page, user);
+  await page.reload();
+
+  await getButton(page, 'Forgot your PIN?').tap();
+  await getButton(page, 'Reset PIN').tap();
+
+  await expect(getPhoneField(page)).toHaveValue(formatPhone(user.phone));
+  expect(await listStorageKeys(page)).toEqual([]);
+});
+
+test('a start without the servers unlocks, and the session works once they are back', async ({
+  page,
+}) => {
   await signIn(page, await createFundedUser());
-  await page.route(url => Number(url.port) !== getPorts().app, route => route.abort());
+  await page.route(
+    url => Number(url.port) !== getPorts().app,
+    route => route.abort(),
+  );
 
   await restartApp(page);
   await expect(page.getByText('Prices delayed')).toBeVisible();
@@ -105,7 +133,9 @@ test('a start without the servers unlocks, and the session works once they are b
   await expectLiveBalance(page);
 });
 
-test('a server error at start, on which the SDK drops its user, keeps the session', async ({ page }) => {
+test('a server error at start, on which the SDK drops its user, keeps the session', async ({
+  page,
+}) => {
   await signIn(page, await createFundedUser());
   const outage = { status: 503, json: { error: { message: 'UNAVAILABLE' } } };
   await page.route(/accounts:lookup/, route => route.fulfill(outage), { times: 1 });
@@ -132,7 +162,9 @@ test('time in the background locks the app above an open sheet', async ({ page }
   await expect(getButton(page.getByRole('dialog'), 'Sign out')).toBeVisible();
 });
 
-test('a device that is in use returns to Welcome when another signs out of all devices', async ({ page }) => {
+test('a device that is in use returns to Welcome when another signs out of all devices', async ({
+  page,
+}) => {
   const user = await createFundedUser();
   await signIn(page, user);
   await expectLiveBalance(page);
@@ -143,7 +175,9 @@ test('a device that is in use returns to Welcome when another signs out of all d
   expect(await listStorageKeys(page)).toEqual([]);
 });
 
-test('a device that was revoked while locked returns to Welcome at its next unlock', async ({ page }) => {
+test('a device that was revoked while locked returns to Welcome at its next unlock', async ({
+  page,
+}) => {
   const user = await createTestUser();
   await signIn(page, user);
   await page.reload();

@@ -1,7 +1,7 @@
-import { formatPhone } from '@phusa/core';
+import { formatPhone, MINUTE_MS } from '@phusa/core';
 import { readUser } from '../support/applicants';
 import { getWrongCode } from '../support/otp';
-import { getContext } from '../support/stack';
+import { getContext, runCommand } from '../support/stack';
 import { createPhoneNumber, createTestUser, readLatestOtp } from '../support/users';
 import { expect, test } from './support/fixtures';
 import {
@@ -11,6 +11,7 @@ import {
   expectTabs,
   getOtpField,
   getPhoneField,
+  openApp,
   requestSignInCode,
   TEST_PIN,
   verifyPhoneAndCreatePin,
@@ -19,7 +20,7 @@ import { getButton } from './support/ticket';
 
 test('check 11: five wrong codes lock requests for 15 minutes', async ({ page }) => {
   const phone = createPhoneNumber();
-  await page.goto('/');
+  await openApp(page);
   await requestSignInCode(page, phone);
   await expect(getOtpField(page)).toBeVisible();
   const wrongCode = getWrongCode(await readLatestOtp(phone));
@@ -32,16 +33,19 @@ test('check 11: five wrong codes lock requests for 15 minutes', async ({ page })
 
   const lockMessage = /Requests are locked for 15 minutes, until \d\d:\d\d/;
   await expect(page.getByRole('alert')).toHaveText(lockMessage);
-  await expect(page.getByRole('button', { name: /Send a new code in 1[45]:/ })).toBeDisabled();
+  await expect(page.getByText(/Send a new code in 1[45]:/)).toBeVisible();
+  await expect(getOtpField(page)).not.toBeEditable();
   await getButton(page, 'Back').tap();
   await requestSignInCode(page, formatPhone(phone));
   await expect(page.getByRole('alert')).toHaveText(lockMessage);
 });
 
-test('sign-in survives a mistyped number, an unreachable function and unsuitable PINs', async ({ page }) => {
+test('sign-in survives a mistyped number, an unreachable function and unsuitable PINs', async ({
+  page,
+}) => {
   const { phone } = await createTestUser();
   const alert = page.getByRole('alert');
-  await page.goto('/');
+  await openApp(page);
 
   await requestSignInCode(page, '024 3825 1234');
   await expect(alert).toContainText('Enter a Vietnamese mobile number');
@@ -66,12 +70,25 @@ test('sign-in survives a mistyped number, an unreachable function and unsuitable
   await expectTabs(page);
 });
 
+test('a new code can be requested after a minute', async ({ page }) => {
+  const phone = createPhoneNumber();
+  await openApp(page);
+  await requestSignInCode(page, phone);
+  await expect(page.getByText('Send a new code in')).toBeVisible();
+
+  await page.clock.setSystemTime(Date.now() + MINUTE_MS);
+  await getButton(page, 'Send a new code').tap();
+
+  await expect(page.getByText('Send a new code in')).toBeVisible();
+  expect(await runCommand('listSms', { to: phone })).toHaveLength(2);
+});
+
 test.describe('on a phone set to Vietnamese', () => {
   test.use({ locale: 'vi-VN' });
 
   test('an unknown number is registered in Vietnamese and starts onboarding', async ({ page }) => {
     const phone = createPhoneNumber();
-    await page.goto('/');
+    await openApp(page);
 
     await verifyPhoneAndCreatePin(page, phone);
 

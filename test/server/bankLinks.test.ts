@@ -67,7 +67,9 @@ test("an account in someone else's name is refused", async () => {
 test('an account is not linked twice, however it is typed', async () => {
   await addLink(client);
 
-  await expect(addLink(client, buildBankAccount(client, '1900 1234 567 890'))).rejects.toMatchObject({
+  await expect(
+    addLink(client, buildBankAccount(client, '1900 1234 567 890')),
+  ).rejects.toMatchObject({
     code: 'BankAlreadyLinked',
   });
 });
@@ -127,5 +129,7 @@ test('a rejected link cannot then be verified', async () => {
 test('staff cannot verify their own link', async () => {
   const { id } = await addLink(staff);
 
-  await expect(staff.call('verifyBankLink', { id })).rejects.toMatchObject({ code: 'SelfApproval' });
+  await expect(staff.call('verifyBankLink', { id })).rejects.toMatchObject({
+    code: 'SelfApproval',
+  });
 });

@@ -233,9 +233,11 @@ describe('review', () => {
   test('staff cannot approve their own application', async () => {
     const applicant = await createPendingApplicant({ roles: ['operations'] });
 
-    await expect(applicant.call('approveKyc', getDecisionRequest(applicant))).rejects.toMatchObject({
-      code: 'SelfApproval',
-    });
+    await expect(applicant.call('approveKyc', getDecisionRequest(applicant))).rejects.toMatchObject(
+      {
+        code: 'SelfApproval',
+      },
+    );
   });
 
   test('rejection records the reason for the client and in the audit log', async () => {

@@ -13,7 +13,12 @@ import {
 import { drainGateway, listTestContract } from '../support/market';
 import { getContext, getPorts, runCommand } from '../support/stack';
 import { withdraw } from '../support/transfers';
-import { callSignedOut, createTestUser, readLatestOtp } from '../support/users';
+import {
+  callSignedOut,
+  createInProcessClient,
+  createTestUser,
+  readLatestOtp,
+} from '../support/users';
 
 async function signInWithOtp(phone) {
   await callSignedOut('requestOtp', { phone });
@@ -47,7 +52,10 @@ describe('signing out of all devices', () => {
 
     const { customToken } = await signInWithOtp(user.phone);
 
-    const call = createFunctionsClient(getPorts(), await exchangeCustomToken(getPorts(), customToken));
+    const call = createFunctionsClient(
+      getPorts(),
+      await exchangeCustomToken(getPorts(), customToken),
+    );
     await expect(call('signOutAllDevices', {})).resolves.toBeNull();
   });
 });
@@ -96,7 +104,21 @@ describe('closing an account', () => {
     await applicant.call('closeAccount', {});
 
     expect((await signInWithOtp(applicant.phone)).isNewUser).toBe(true);
-    expect(await submitIdDetails(await createApplicantWithPhotos(), applicant.idNumber)).toEqual({});
+    expect(await submitIdDetails(await createApplicantWithPhotos(), applicant.idNumber)).toEqual(
+      {},
+    );
+  });
+
+  test('is finished by the next sign-in if it was interrupted', async () => {
+    const user = await createTestUser();
+    const auth = { deleteUser: () => Promise.reject(new Error('Auth is unavailable')) };
+    const call = createInProcessClient({ ...getContext(), auth }, user);
+    await expect(call('closeAccount', {})).rejects.toThrow('Auth is unavailable');
+
+    expect(await signInWithOtp(user.phone)).toMatchObject({
+      isNewUser: true,
+      user: { closedAt: null },
+    });
   });
 
   test('deletes all personal data of an applicant who was never approved', async () => {

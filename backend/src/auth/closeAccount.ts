@@ -1,6 +1,7 @@
 import { EMPTY_APPLICATION, listClosureBlockers, Refusal, type User } from '@phusa/core';
 import type { Firestore, WriteBatch } from 'firebase-admin/firestore';
 import { updateAccount } from '../accounts/updateAccount';
+import { deleteBankLinks } from '../bankLinks/bankAccounts';
 import type { FunctionsContext } from '../context';
 import type { Handler } from '../functions/types';
 import { deleteKycDocuments, releaseIdNumber } from '../kyc/documents';
@@ -8,15 +9,15 @@ import { getStaff, getUsers } from '../store/collections';
 import { getTransfers } from '../transfers/collections';
 
 /** Collections, keyed by a `userId` field, that no record-keeping duty covers. */
-const ERASED_COLLECTIONS = ['watchlist', 'alerts', 'inbox', 'bankLinks'];
+const ERASED_COLLECTIONS = ['watchlist', 'alerts', 'inbox', 'bankLinks', 'staff'];
 
 /** Closes a flat and empty account. Identity and trading records are kept only for an approved client. */
 export const closeAccount: Handler<'closeAccount'> = async (context, { id: userId }) => {
-  const { db, auth } = context;
+  const { db } = context;
   if ((await getStaff(db).doc(userId).get()).data()?.roles.length) {
     throw new Refusal('Forbidden');
   }
-  const { keepsRecords } = await updateAccount(db, userId, async (account, batch) => {
+  await updateAccount(db, userId, async (account, batch) => {
     const [blocker] = listClosureBlockers(account);
     if (blocker) {
       throw new Refusal(blocker);
@@ -25,13 +26,27 @@ export const closeAccount: Handler<'closeAccount'> = async (context, { id: userI
     if (await hasPendingWithdrawal(db, userId)) {
       throw new Refusal('HasPendingWithdrawal');
     }
-    const result = await closeUser(context, batch, userId);
-    return { account: { ...account, isClosed: true }, result };
+    await closeUser(context, batch, userId);
+    return { account: { ...account, isClosed: true }, result: undefined };
   });
-  await auth.deleteUser(userId);
-  const collectionNames = [...ERASED_COLLECTIONS, ...(keepsRecords ? [] : ['bankAccounts'])];
-  await eraseUserDocuments(db, userId, collectionNames);
+  await eraseClosedUser(context, userId);
 };
+
+/** Deletes the Auth record last. While it exists, the next sign-in finds it and repeats the erasure. */
+export async function eraseClosedUser(
+  { db, auth }: FunctionsContext,
+  userId: string,
+): Promise<void> {
+  const snapshots = await Promise.all(
+    ERASED_COLLECTIONS.map(name =>
+      db.collection(name).where('userId', '==', userId).select().get(),
+    ),
+  );
+  const writer = db.bulkWriter();
+  const deletions = snapshots.flatMap(({ docs }) => docs.map(({ ref }) => writer.delete(ref)));
+  await Promise.all([...deletions, writer.close()]);
+  await auth.deleteUser(userId);
+}
 
 async function hasPendingWithdrawal(db: Firestore, userId: string): Promise<boolean> {
   const withdrawals = await getTransfers(db)
@@ -47,7 +62,7 @@ async function closeUser(
   context: FunctionsContext,
   batch: WriteBatch,
   userId: string,
-): Promise<{ keepsRecords: boolean }> {
+): Promise<void> {
   const snapshot = await getUsers(context.db).doc(userId).get();
   const user = snapshot.data() as User;
   const keepsRecords = user.kycState === 'Active';
@@ -63,19 +78,6 @@ async function closeUser(
   await releaseIdNumber(context.db, batch, userId);
   if (!keepsRecords) {
     deleteKycDocuments(context.db, batch, userId);
+    await deleteBankLinks(context.db, batch, userId);
   }
-  return { keepsRecords };
-}
-
-async function eraseUserDocuments(
-  db: Firestore,
-  userId: string,
-  collectionNames: string[],
-): Promise<void> {
-  const snapshots = await Promise.all(
-    collectionNames.map(name => db.collection(name).where('userId', '==', userId).select().get()),
-  );
-  const writer = db.bulkWriter();
-  const deletions = snapshots.flatMap(({ docs }) => docs.map(({ ref }) => writer.delete(ref)));
-  await Promise.all([...deletions, writer.close()]);
 }

@@ -25,7 +25,7 @@ export type OtpSubject = {
 };
 
 type ChallengeState = {
-  /** Null once the code is used or locked out. */
+  /** Null once the code is used. */
   codeHash: string | null;
   codeSentAt: EpochMs;
   /** Survives a resend, so resending earns no attempts. */

@@ -12,6 +12,7 @@ import type { FunctionsContext } from '../context';
 import type { Handler } from '../functions/types';
 import { storeProfile } from '../kyc/application';
 import { getAccounts, getUsers } from '../store/collections';
+import { eraseClosedUser } from './closeAccount';
 import { consumeOtp, type OtpSubject, sendOtp } from './otp';
 import { enforceRateLimit } from './rateLimit';
 
@@ -42,8 +43,7 @@ export const verifyOtp: Handler<'verifyOtp'> = async (context, _caller, request)
   await consumeOtp(context, subject, request.code);
 
   const { phone } = subject;
-  const id = await findOrCreateAuthUser(context, phone);
-  const storedUser = (await getUsers(context.db).doc(id).get()).data();
+  const { id, storedUser } = await resolvePhoneOwner(context, phone);
   let user =
     storedUser ??
     (await registerUser(context, { id, phone, locale: request.locale ?? DEFAULT_LOCALE }));
@@ -63,9 +63,20 @@ function getSignInSubject(phoneText: string): OtpSubject {
   return { phone, purpose: 'signIn', payload: '' };
 }
 
-async function findOrCreateAuthUser({ auth }: FunctionsContext, phone: string): Promise<string> {
-  const { users } = await auth.getUsers([{ phoneNumber: phone }]);
-  return (users[0] ?? (await auth.createUser({ phoneNumber: phone }))).uid;
+/** Returns the id of the Auth record of `phone`, created if need be, and the user stored under it. */
+async function resolvePhoneOwner(
+  context: FunctionsContext,
+  phone: string,
+): Promise<{ id: string; storedUser: User | undefined }> {
+  const { auth, db } = context;
+  const { users: authUsers } = await auth.getUsers([{ phoneNumber: phone }]);
+  const { uid: id } = authUsers[0] ?? (await auth.createUser({ phoneNumber: phone }));
+  const storedUser = (await getUsers(db).doc(id).get()).data();
+  if (storedUser?.closedAt) {
+    await eraseClosedUser(context, id);
+    return resolvePhoneOwner(context, phone);
+  }
+  return { id, storedUser };
 }
 
 async function registerUser(

@@ -11,7 +11,10 @@ const MAX_NAME_LENGTH = 80;
 const fullNameSchema = z
   .string()
   .transform(text => text.normalize('NFC').replace(/\s+/g, ' ').trim())
-  .refine(name => name.length <= MAX_NAME_LENGTH && FULL_NAME_PATTERN.test(foldText(name)), 'InvalidFullName');
+  .refine(
+    name => name.length <= MAX_NAME_LENGTH && FULL_NAME_PATTERN.test(foldText(name)),
+    'InvalidFullName',
+  );
 
 const emailSchema = z
   .string()

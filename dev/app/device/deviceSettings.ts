@@ -2,7 +2,7 @@ import { useSyncExternalStore } from 'react';
 
 /** The states of the simulated phone. The first of each list is the default. */
 export const DEVICE_SETTINGS = {
-  biometrics: ['unavailable', 'success', 'failed'],
+  biometrics: ['success', 'failed', 'unavailable'],
   camera: ['undetermined', 'granted', 'denied'],
 } as const;
 

@@ -10,7 +10,7 @@ export default function PhonePanel(): ReactElement {
   return (
     <section>
       <h2>Simulated phone</h2>
-      <p>Biometric unlock is offered at sign-in unless biometrics are unavailable.</p>
+      <p>A biometric prompt shows nothing and answers at once with the result chosen here.</p>
       <div className="row">
         <SettingSelect name="biometrics" label="Biometric prompt" />
         <SettingSelect name="camera" label="Camera permission" />

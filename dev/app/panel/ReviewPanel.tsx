@@ -30,7 +30,9 @@ export default function ReviewPanel(): ReactElement {
                 <button onClick={() => decide(() => runCommand('approveKyc', request))}>
                   Approve
                 </button>
-                <button onClick={() => decide(() => runCommand('rejectKyc', { ...request, reason }))}>
+                <button
+                  onClick={() => decide(() => runCommand('rejectKyc', { ...request, reason }))}
+                >
                   Reject
                 </button>
               </div>

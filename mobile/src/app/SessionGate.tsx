@@ -25,7 +25,7 @@ export default function SessionGate({ children }: Props): ReactElement {
     void i18n.changeLanguage(userLocale ?? getDeviceLocale());
   }, [userLocale]);
 
-  if (!connection) {
+  if (!connection || phase === 'storageFailed') {
     return phase === 'locked' && user ? <LockScreen user={user} /> : <LaunchScreen />;
   }
   return (

@@ -36,7 +36,11 @@ const ONBOARDING_STATE: InitialState = {
 function RootNavigator(): ReactElement {
   const initialState = useSession().opensOnboarding ? ONBOARDING_STATE : undefined;
   return (
-    <NavigationContainer initialState={initialState} theme={navigationTheme} documentTitle={{ enabled: false }}>
+    <NavigationContainer
+      initialState={initialState}
+      theme={navigationTheme}
+      documentTitle={{ enabled: false }}
+    >
       <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={renderScreenLayout}>
         {Object.entries(ROUTES).map(([name, component]) => (
           <Stack.Screen

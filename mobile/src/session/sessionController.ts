@@ -76,17 +76,19 @@ export function createSessionController(
 
   /** Waits for no network answer, so an offline start reaches the saved prices. */
   async function unlock(): Promise<void> {
-    if (!state.getValue().connection) {
-      const savedTokens = await storage.readTokens();
-      updateState({ connection: state.getValue().connection ?? connect(savedTokens) });
+    const savedTokens = await storage.readTokens();
+    const { user, connection: existingConnection } = state.getValue();
+    // A revocation can end the session while a biometric prompt is open.
+    if (!user) {
+      return;
     }
-    const { connection, user } = requireSession();
+    const connection = existingConnection ?? connect(savedTokens);
     stopWatching ??= connection.watchSession(user.id, {
       onUser: handleUser,
       onTokens: tokens => storage.saveTokens(tokens).catch(reportError),
       onAccessLost: handleAccessLoss,
     });
-    updateState({ phase: 'open', hasRestoreFailed: false });
+    updateState({ phase: 'open', connection, hasRestoreFailed: false });
   }
 
   function lock(): void {

@@ -5,13 +5,7 @@ import type { Observable } from '../utils/observable';
 import type { PinCheck } from './sessionStorage';
 
 export type SessionPhase =
-  | 'loading'
-  | 'storageFailed'
-  | 'signedOut'
-  | 'pinSetup'
-  | 'biometricOffer'
-  | 'locked'
-  | 'open';
+  'loading' | 'storageFailed' | 'signedOut' | 'pinSetup' | 'biometricOffer' | 'locked' | 'open';
 
 export type SignOutReason = 'revoked' | 'pinAttemptsExceeded' | 'pinForgotten' | 'accountClosed';
 

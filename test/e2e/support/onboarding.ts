@@ -2,7 +2,7 @@ import { expect } from '@playwright/test';
 import { BIRTH_DATE_TEXT, createIdNumber, readUser } from '../../support/applicants';
 import { getContext } from '../../support/stack';
 import { createPhoneNumber } from '../../support/users';
-import { createPin, enterOtp, getPhoneField } from './signIn';
+import { createPin, enterOtp, getPhoneField, openApp } from './signIn';
 import { getButton } from './ticket';
 
 export const PHOTO_TITLES = ['Front of your ID card', 'Back of your ID card', 'Your selfie'];
@@ -14,8 +14,11 @@ export async function acceptConsents(page) {
 }
 
 /** Step 1 for a new number, in English, from Welcome to the camera. Returns the stored user. */
-export async function register(page, { phone = createPhoneNumber(), fullName = 'Nguyễn Văn An' } = {}) {
-  await page.goto('/');
+export async function register(
+  page,
+  { phone = createPhoneNumber(), fullName = 'Nguyễn Văn An' } = {},
+) {
+  await openApp(page);
   await getButton(page, 'Register').tap();
   await page.getByRole('textbox', { name: 'Full name' }).fill(fullName);
   await page.getByRole('textbox', { name: 'Email' }).fill('applicant@example.com');
@@ -45,7 +48,11 @@ export function getKycPage(page) {
   return page.getByTitle('Identity verification').contentFrame();
 }
 
-export async function confirmIdDetails(page, idNumber = createIdNumber(), birthDate = BIRTH_DATE_TEXT) {
+export async function confirmIdDetails(
+  page,
+  idNumber = createIdNumber(),
+  birthDate = BIRTH_DATE_TEXT,
+) {
   const kycPage = getKycPage(page);
   await kycPage.getByLabel('ID number').fill(idNumber);
   await kycPage.getByLabel('Date of birth').fill(birthDate);

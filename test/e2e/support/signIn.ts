@@ -15,6 +15,12 @@ export async function setDeviceSetting(page, name, value) {
   );
 }
 
+/** Opens the app on a phone whose biometric prompt has the result `biometrics`. */
+export async function openApp(page, biometrics = 'unavailable') {
+  await page.goto('/');
+  await setDeviceSetting(page, 'biometrics', biometrics);
+}
+
 export function getPhoneField(page) {
   return page.getByRole('textbox', { name: /^(Phone number|Số điện thoại)$/ });
 }
@@ -60,15 +66,14 @@ export async function expectTabs(page) {
 
 /** Opens the app and signs `user` in through its screens, in either language. Ends on Markets. */
 export async function signIn(page, user) {
-  await page.goto('/');
+  await openApp(page);
   await verifyPhoneAndCreatePin(page, user.phone);
   await expectTabs(page);
 }
 
 /** As `signIn`, on a phone whose biometric prompt succeeds, and accepts the offer to use it. */
 export async function signInWithBiometrics(page, user) {
-  await page.goto('/');
-  await setDeviceSetting(page, 'biometrics', 'success');
+  await openApp(page, 'success');
   await verifyPhoneAndCreatePin(page, user.phone);
   await page.getByRole('button', { name: 'Turn on biometric unlock' }).tap();
   await expectTabs(page);

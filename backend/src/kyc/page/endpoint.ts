@@ -5,9 +5,9 @@ import type { FunctionsContext } from '../../context';
 import type { Endpoint } from '../../functions/types';
 import { storeIdDetails } from '../application';
 import { isIdNumberClaimed, readPhotos } from '../documents';
-import { findTokenOwner } from './token';
 import type { PageProblem } from './messages';
 import { CONTENT_SECURITY_POLICY, renderPage } from './renderPage';
+import { findTokenOwner } from './token';
 
 type PageReply = { problem?: PageProblem; photos?: KycPhotos };
 
@@ -33,7 +33,7 @@ export const kycPage: Endpoint = async (context, request, response) => {
     return;
   }
   const reply = await answerPageRequest(context, request.body);
-  response.status(reply.problem ? 400 : 200).json(reply);
+  response.status(reply.problem === 'Expired' ? 403 : 200).json(reply);
 };
 
 export async function answerPageRequest(

@@ -2,7 +2,7 @@
 export const PAGE_STYLE = `
 * { box-sizing: border-box; margin: 0; }
 [hidden] { display: none !important; }
-html { color-scheme: dark; background: #050505; color: #f4f7f8; font: 14px/1.45 system-ui, sans-serif; }
+html { color-scheme: dark; background: #050505; color: #f4f7f8; font: 14px/1.45 -apple-system, Roboto, Arial, sans-serif; }
 body, form { display: grid; gap: 12px; }
 body { padding: 4px 16px 16px; }
 h1 { font-size: 16px; font-weight: 600; }

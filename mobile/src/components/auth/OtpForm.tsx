@@ -83,17 +83,18 @@ export default function OtpForm({ phone, onSubmit, onResend }: Props): ReactElem
         isBusy={submission.isPending}
         onPress={() => submission.mutate(code)}
       />
-      <Button
-        kind="link"
-        label={
-          secondsLeft > 0
-            ? t('otp.resendIn', { countdown: formatCountdown(secondsLeft) })
-            : t('otp.resend')
-        }
-        isDisabled={secondsLeft > 0}
-        isBusy={resend.isPending}
-        onPress={resend.mutate}
-      />
+      {secondsLeft > 0 ? (
+        <AppText variant="label" tone="secondary" align="center" style={styles.countdown}>
+          {t('otp.resendIn', { countdown: formatCountdown(secondsLeft) })}
+        </AppText>
+      ) : (
+        <Button
+          kind="link"
+          label={t('otp.resend')}
+          isBusy={resend.isPending}
+          onPress={resend.mutate}
+        />
+      )}
     </View>
   );
 }
@@ -103,5 +104,6 @@ function formatCountdown(seconds: number): string {
 }
 
 const styles = StyleSheet.create({
-  form: { gap: spacing.md },
+  form: { gap: spacing.lg },
+  countdown: { paddingVertical: spacing.md },
 });

@@ -3,7 +3,7 @@ import Anvil from 'lucide-react-native/icons/anvil';
 import Coffee from 'lucide-react-native/icons/coffee';
 import Flame from 'lucide-react-native/icons/flame';
 import Wheat from 'lucide-react-native/icons/wheat';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
@@ -19,6 +19,7 @@ const GROUPS = [
 ] as const satisfies Array<{ name: string; icon: LucideIcon }>;
 
 const CONTOUR_COUNT = 16;
+const MIN_CONTOURS_HEIGHT = 56;
 
 /** Below this window height the groups are left out, to keep the phone field in view. */
 const MIN_HEIGHT_FOR_GROUPS = 660;
@@ -51,8 +52,13 @@ export default function WelcomeHero(): ReactElement {
 
 /** Layers of river silt, which is what "phù sa" means. Fills whatever height is spare. */
 function Contours(): ReactElement {
+  const [hasRoom, setHasRoom] = useState(true);
   return (
-    <View aria-hidden style={styles.contours}>
+    <View
+      aria-hidden
+      onLayout={({ nativeEvent }) => setHasRoom(nativeEvent.layout.height >= MIN_CONTOURS_HEIGHT)}
+      style={[styles.contours, hasRoom ? null : styles.hidden]}
+    >
       <Svg
         width="100%"
         height="100%"
@@ -78,6 +84,7 @@ function Contours(): ReactElement {
 const styles = StyleSheet.create({
   hero: { flexGrow: 1, gap: spacing.sm },
   contours: { flexGrow: 1, marginHorizontal: -spacing.lg },
+  hidden: { opacity: 0 },
   groups: { flexDirection: 'row', paddingVertical: spacing.md },
   group: { flex: 1, alignItems: 'center', gap: spacing.xs },
 });

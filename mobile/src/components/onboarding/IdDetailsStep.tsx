@@ -39,7 +39,11 @@ export default function IdDetailsStep({ onBack, onRetake }: Props): ReactElement
     <Screen
       header={<StepHeader stage="identity" onBack={onBack} actions={reloadButton} />}
       footer={
-        <Button kind="link" label={t('idDetails.retake')} onPress={() => setIsChoosingPhoto(true)} />
+        <Button
+          kind="link"
+          label={t('idDetails.retake')}
+          onPress={() => setIsChoosingPhoto(true)}
+        />
       }
       isScrollable={!url}
     >

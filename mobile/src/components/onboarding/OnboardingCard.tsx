@@ -13,7 +13,12 @@ import Milestone from './Milestone';
 
 const MILESTONES = ['register', 'fund', 'trade'] as const;
 
-const TAG_TONES = { None: 'secondary', Pending: 'caution', Rejected: 'down', Active: 'up' } as const;
+const TAG_TONES = {
+  None: 'secondary',
+  Pending: 'caution',
+  Rejected: 'down',
+  Active: 'up',
+} as const;
 
 /** Shows the state of the application and the way to a first trade, and nothing after that trade. */
 export default function OnboardingCard(): ReactElement | null {
@@ -61,7 +66,10 @@ export default function OnboardingCard(): ReactElement | null {
         />
       ) : null}
       {current === 'fund' ? (
-        <Button label={t('milestones.fund.action')} onPress={() => navigation.navigate('Deposit')} />
+        <Button
+          label={t('milestones.fund.action')}
+          onPress={() => navigation.navigate('Deposit')}
+        />
       ) : null}
       {current === 'trade' ? (
         <Button

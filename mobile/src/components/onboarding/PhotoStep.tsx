@@ -124,6 +124,8 @@ const styles = StyleSheet.create({
   instructions: { gap: spacing.xs, paddingHorizontal: spacing.lg },
   viewfinder: {
     flex: 1,
+    // No taller than the photo's 3:4, so that its sides are not cropped.
+    maxHeight: 480,
     alignItems: 'center',
     justifyContent: 'center',
     marginHorizontal: spacing.lg,

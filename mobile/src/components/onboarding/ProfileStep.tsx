@@ -7,27 +7,27 @@ import { useUser } from '../../store/session';
 import FactRow from '../common/FactRow';
 import Screen from '../common/Screen';
 import ProfileFields, { EMPTY_PROFILE } from './ProfileFields';
+import ProfileFooter from './ProfileFooter';
 import StepHeader from './StepHeader';
-import SubmitFooter from './SubmitFooter';
 import { useDraftForm } from './useDraftForm';
 
 type Props = { onBack: () => void; onDone: () => void };
 
 export default function ProfileStep({ onBack, onDone }: Props): ReactElement {
-  const { t } = useTranslation(['onboarding', 'common']);
+  const { t } = useTranslation('onboarding');
   const { phone, fullName, email } = useUser();
   const saveProfile = useCallable('saveProfile');
   const form = useDraftForm('profile', profileSchema, { ...EMPTY_PROFILE, fullName, email });
   const submit = form.handleSubmit(profile => saveProfile.mutate(profile, { onSuccess: onDone }));
   return (
-    <Screen
-      header={<StepHeader stage="profile" onBack={onBack} />}
-      footer={<SubmitFooter label={t('common:continue')} mutation={saveProfile} onPress={submit} />}
-    >
-      <FactRow label={t('profile.verifiedPhone')} value={formatPhone(phone)} />
-      <FormProvider {...form}>
+    <FormProvider {...form}>
+      <Screen
+        header={<StepHeader stage="profile" onBack={onBack} />}
+        footer={<ProfileFooter mutation={saveProfile} onPress={submit} />}
+      >
+        <FactRow label={t('profile.verifiedPhone')} value={formatPhone(phone)} />
         <ProfileFields />
-      </FormProvider>
-    </Screen>
+      </Screen>
+    </FormProvider>
   );
 }

@@ -2,14 +2,18 @@ import type { ReactElement } from 'react';
 import Button from '../common/Button';
 import ErrorNotice from '../common/ErrorNotice';
 
-type Props = {
+export type SubmitFooterProps = {
   label: string;
   mutation: { error: unknown; isPending: boolean };
   onPress: () => void;
 };
 
 /** A form's submit button, with the failure of its last submission above it. */
-export default function SubmitFooter({ label, mutation, onPress }: Props): ReactElement {
+export default function SubmitFooter({
+  label,
+  mutation,
+  onPress,
+}: SubmitFooterProps): ReactElement {
   return (
     <>
       <ErrorNotice error={mutation.error} />

@@ -8,6 +8,7 @@ export const en = {
     fullName: 'Full name',
     fullNameHint: 'Exactly as on your ID card.',
     email: 'Email',
+    consentMissing: 'Tick both boxes at the end of the form to continue.',
     edit: 'Edit your name or email',
   },
   consentVersion: 'Version {{version}}',
@@ -134,13 +135,18 @@ export const en = {
 
 export const vi: typeof en = {
   stepCount: 'Bước {{step}}/{{total}}',
-  stages: { profile: 'Thông tin cá nhân', identity: 'Xác minh danh tính', bank: 'Liên kết ngân hàng' },
+  stages: {
+    profile: 'Thông tin cá nhân',
+    identity: 'Xác minh danh tính',
+    bank: 'Liên kết ngân hàng',
+  },
   profile: {
     intro: 'Hãy chuẩn bị sẵn thẻ căn cước và số tài khoản ngân hàng của bạn.',
     verifiedPhone: 'Số điện thoại đã xác thực',
     fullName: 'Họ và tên',
     fullNameHint: 'Nhập đúng như trên thẻ căn cước.',
     email: 'Email',
+    consentMissing: 'Hãy đánh dấu cả hai ô ở cuối trang để tiếp tục.',
     edit: 'Sửa họ tên hoặc email',
   },
   consentVersion: 'Phiên bản {{version}}',

@@ -35,24 +35,25 @@ export default function LockScreen({ user }: Props): ReactElement {
     }
   }, [isInUserLanguage]);
 
+  const footer = isResetOffered ? (
+    <Notice
+      message={t('lock.resetHint')}
+      action={{ label: t('lock.reset'), onPress: () => signOut('pinForgotten') }}
+    />
+  ) : (
+    <Button kind="link" label={t('lock.forgotPin')} onPress={() => setIsResetOffered(true)} />
+  );
+
   return (
-    <Screen>
+    <Screen footer={footer}>
       <View style={styles.owner}>
         <BrandMark size={48} />
-        <AppText role="heading" variant="title" align="center">
+        <AppText role="heading" variant="header" align="center">
           {user.fullName || formatPhone(user.phone)}
         </AppText>
       </View>
       {hasRestoreFailed ? <Notice tone="caution" message={t('lock.restoreFailed')} /> : null}
       <PinChallenge biometricTitle={t('lock.unlock')} onSuccess={unlock} />
-      {isResetOffered ? (
-        <Notice
-          message={t('lock.resetHint')}
-          action={{ label: t('lock.reset'), onPress: () => signOut('pinForgotten') }}
-        />
-      ) : (
-        <Button kind="link" label={t('lock.forgotPin')} onPress={() => setIsResetOffered(true)} />
-      )}
     </Screen>
   );
 }
@@ -63,6 +64,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'flex-end',
     gap: spacing.md,
-    paddingTop: spacing.md,
+    paddingVertical: spacing.sm,
   },
 });

@@ -7,8 +7,8 @@ import PhoneField from '../../components/auth/PhoneField';
 import AppText from '../../components/common/AppText';
 import Screen from '../../components/common/Screen';
 import ProfileFields, { EMPTY_PROFILE } from '../../components/onboarding/ProfileFields';
+import ProfileFooter from '../../components/onboarding/ProfileFooter';
 import StepHeader from '../../components/onboarding/StepHeader';
-import SubmitFooter from '../../components/onboarding/SubmitFooter';
 import { useDraftForm } from '../../components/onboarding/useDraftForm';
 import { useFormatters } from '../../i18n/useFormatters';
 import type { AuthScreenProps } from '../../navigation/authRoutes';
@@ -19,7 +19,7 @@ export default function RegisterScreen({
   navigation,
   route,
 }: AuthScreenProps<'Register'>): ReactElement {
-  const { t } = useTranslation(['onboarding', 'common']);
+  const { t } = useTranslation('onboarding');
   const { locale } = useFormatters();
   const requestOtp = useCallable('requestOtp');
   const form = useDraftForm('register', formSchema, {
@@ -35,12 +35,15 @@ export default function RegisterScreen({
   );
 
   return (
-    <Screen header={<StepHeader stage="profile" onBack={navigation.goBack} />} footer={<SubmitFooter label={t('common:continue')} mutation={requestOtp} onPress={submit} />}>
-      <AppText tone="secondary">{t('profile.intro')}</AppText>
-      <FormProvider {...form}>
+    <FormProvider {...form}>
+      <Screen
+        header={<StepHeader stage="profile" onBack={navigation.goBack} />}
+        footer={<ProfileFooter mutation={requestOtp} onPress={submit} />}
+      >
+        <AppText tone="secondary">{t('profile.intro')}</AppText>
         <PhoneField onSubmitEditing={() => form.setFocus('fullName')} />
         <ProfileFields />
-      </FormProvider>
-    </Screen>
+      </Screen>
+    </FormProvider>
   );
 }
