@@ -72,7 +72,7 @@ export const en = {
 export const vi: typeof en = {
   confirmOrder: 'Xác nhận lệnh',
   welcome: {
-    title: 'Giao dịch hàng hóa toàn cầu',
+    title: 'Giao dịch hàng\u00a0hóa toàn\u00a0cầu',
     subtitle: 'Mua bán hai chiều hợp đồng tương lai, mở và đóng vị thế ngay trong ngày.',
     otherLanguage: 'English',
     signIn: 'Đăng nhập',
