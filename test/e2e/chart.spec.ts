@@ -1,4 +1,5 @@
 import { listTestContract, setMarket } from '../support/market';
+import { runCommand } from '../support/stack';
 import { createTestUser } from '../support/users';
 import { buildWave, enableIndicators, getPlot, openChart, storeHistory } from './support/chart';
 import { expect, test } from './support/fixtures';
@@ -43,7 +44,9 @@ test('the contract, timeframe and indicators survive a restart', async ({ page }
 
   await restartApp(page);
   await page.getByRole('tab', { name: 'Chart' }).tap();
-  await expect(page.getByRole('button', { name: /change contract/ })).toContainText(contract.symbol);
+  await expect(page.getByRole('button', { name: /change contract/ })).toContainText(
+    contract.symbol,
+  );
   await expect(page.getByRole('tab', { name: '1D', selected: true })).toBeVisible();
   await expect(page.getByTestId('price-pane')).toContainText('MA(5) – MA(20) – EMA(34) –');
   await expect(page.getByTestId('macd-pane')).toBeVisible();
@@ -64,7 +67,10 @@ test('an empty chart gets its first candle from the stream and follows it', asyn
 test('a flat series at a negative price has a scale and an RSI of 50', async ({ page }) => {
   const contract = await listTestContract({ allowsNegativePrices: true }, null);
   const flatPrices = { o: -740, h: -740, l: -740, c: -740 };
-  await storeHistory(contract, buildWave(40).map(candle => ({ ...candle, ...flatPrices })));
+  await storeHistory(
+    contract,
+    buildWave(40).map(candle => ({ ...candle, ...flatPrices })),
+  );
   await openChart(page, await createTestUser({ locale: 'vi' }), contract);
   await enableIndicators(page, ['RSI(14)', 'Bollinger']);
 
@@ -95,4 +101,21 @@ test('in landscape the plot takes over 80% of the screen', async ({ page }) => {
   await expect(page.getByTestId('tab-bar')).toBeHidden();
   const { width, height } = await getPlot(page).boundingBox();
   expect((width * height) / (844 * 390)).toBeGreaterThan(0.8);
+});
+
+test('in landscape the toolbar says why prices or trading have stopped', async ({ page }) => {
+  const contract = await listTestContract();
+  await openChart(page, await createTestUser(), contract);
+  await page.setViewportSize({ width: 844, height: 390 });
+
+  await runCommand('setFeedCut', { symbol: contract.symbol, isCut: true });
+  await expect(page.getByRole('button', { name: /change contract/ })).toContainText(
+    'Price delayed',
+  );
+
+  await runCommand('setHalted', { symbol: contract.symbol, isHalted: true });
+  await runCommand('setFeedCut', { symbol: contract.symbol, isCut: false });
+  await expect(
+    page.getByText('Trading in this contract is halted.').filter({ visible: true }),
+  ).toBeVisible();
 });

@@ -64,3 +64,29 @@ export function separateLabels(
   }
   return separated;
 }
+
+/**
+ * Moves the ascending `positions` that are within `height` at least `gap` apart, and as far from
+ * `lastPriceY`, each on its own side of it. Those that do not fit move out of the pane.
+ */
+export function separateAxisTags(
+  positions: number[],
+  lastPriceY: number,
+  height: number,
+  gap: number,
+): number[] {
+  'worklet';
+  const pivot = clamp(lastPriceY, -gap / 2, height + gap / 2);
+  const onScale = positions.filter(position => position >= 0 && position <= height);
+  const above = onScale.filter(position => position < pivot);
+  const below = onScale.filter(position => position >= pivot);
+  const min = Math.min(gap / 2, pivot - above.length * gap);
+  const max = Math.max(height - gap / 2, pivot + below.length * gap);
+  return positions
+    .filter(position => position < 0)
+    .concat(
+      separateLabels(above, min, pivot - gap, gap),
+      separateLabels(below, pivot + gap, max, gap),
+      positions.filter(position => position > height),
+    );
+}

@@ -1,5 +1,10 @@
 import { buildAmendRequest } from '../../src/chart/amendment';
-import { isPriceLineShown, listPriceLines, separateLabels } from '../../src/chart/priceLines';
+import {
+  isPriceLineShown,
+  listPriceLines,
+  separateAxisTags,
+  separateLabels,
+} from '../../src/chart/priceLines';
 import { buildTestTile, buildWave } from './builders';
 
 const buildOrder = overrides => ({
@@ -55,6 +60,18 @@ test.each([
   ['too many labels share the height', [0, 0, 0, 0, 0], [0, 25, 50, 75, 100]],
 ])('%s', (_name, positions, expected) => {
   expect(separateLabels(positions, 0, 100, 30)).toEqual(expected);
+});
+
+test.each([
+  ['distant axis tags stay', [30, 170], 100, [30, 170]],
+  ['axis tags of one price part', [40, 40], 100, [30, 50]],
+  ['axis tags clear the last price on their own side', [98, 100, 103], 100, [80, 120, 140]],
+  ['axis tags at the edges enter the pane', [0, 200], 100, [10, 190]],
+  ['lines off the scale displace no axis tag', [-1, 10, 190, 201], 100, [-1, 10, 190, 201]],
+  ['a last price off the scale displaces no axis tag', [10], -500, [10]],
+  ['axis tags with no room leave the pane', [1, 2], 25, [-15, 5]],
+])('%s', (_name, positions, lastPriceY, expected) => {
+  expect(separateAxisTags(positions, lastPriceY, 200, 20)).toEqual(expected);
 });
 
 test.each([

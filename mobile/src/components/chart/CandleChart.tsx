@@ -1,6 +1,14 @@
 import { formatPrice } from '@phusa/core';
-import { type ReactElement, type ReactNode, useEffect, useMemo, useState } from 'react';
+import {
+  type ReactElement,
+  type ReactNode,
+  useEffect,
+  useLayoutEffect,
+  useMemo,
+  useState,
+} from 'react';
 import { useWindowDimensions } from 'react-native';
+import { useSharedValue } from 'react-native-reanimated';
 import { createIndexAnchor, getIndexRange } from '../../chart/bars';
 import type { CandleSeries } from '../../chart/candleSeries';
 import { getChartLayout } from '../../chart/layout';
@@ -9,7 +17,12 @@ import type { IndicatorSettings } from '../../chart/settings';
 import type { Viewport } from '../../chart/viewport';
 import { MAX_FONT_SCALE } from '../../theme';
 import ChartCanvas from './ChartCanvas';
-import { type ChartFormat, ChartFormatContext, ChartReadoutContext } from './chartContexts';
+import {
+  type ChartFormat,
+  ChartFormatContext,
+  ChartReadoutContext,
+  LastPriceContext,
+} from './chartContexts';
 import { useTile } from './useTile';
 
 type Props = ChartFormat & {
@@ -72,6 +85,9 @@ export default function CandleChart({
     }
   }, [needsOlderBars, onLoadOlder]);
 
+  const lastPrice = useSharedValue(liveCandle.c);
+  useLayoutEffect(() => lastPrice.set(liveCandle.c), [lastPrice, liveCandle.c]);
+
   const isSelectionLoaded =
     selectedIndex !== null && selectedIndex >= range.firstIndex && selectedIndex <= range.lastIndex;
   const crosshairIndex = isSelectionLoaded ? selectedIndex : null;
@@ -80,14 +96,16 @@ export default function CandleChart({
   return (
     <ChartFormatContext value={format}>
       <ChartReadoutContext value={readout}>
-        <ChartCanvas
-          tile={tile}
-          onViewportChange={setViewport}
-          onBarWidthChange={onBarWidthChange}
-          onCrosshairChange={setSelectedIndex}
-        >
-          {children}
-        </ChartCanvas>
+        <LastPriceContext value={lastPrice}>
+          <ChartCanvas
+            tile={tile}
+            onViewportChange={setViewport}
+            onBarWidthChange={onBarWidthChange}
+            onCrosshairChange={setSelectedIndex}
+          >
+            {children}
+          </ChartCanvas>
+        </LastPriceContext>
       </ChartReadoutContext>
     </ChartFormatContext>
   );

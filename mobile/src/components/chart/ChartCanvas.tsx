@@ -33,7 +33,7 @@ function ChartCanvas({ tile, onViewportChange, children, ...callbacks }: Props):
   const priceOverlay = (
     <>
       <TileContext value={tile}>{children}</TileContext>
-      <LastPriceLine initialPrice={tile.bars.liveCandle.c} />
+      <LastPriceLine />
     </>
   );
   return (

@@ -58,7 +58,7 @@ export default function ChartHeader({
           {formatContractName(contract)}
         </AppText>
       )}
-      {status === 'SessionClosed' || status === 'Halted' ? (
+      {status !== 'Open' && status !== 'Unknown' ? (
         <AppText variant="micro" tone="caution">
           {t(`contract:statuses.${status}`)}
         </AppText>
@@ -89,7 +89,7 @@ export default function ChartHeader({
       {width >= MIN_WIDTH_FOR_PRICE ? <LastPrice contract={contract} /> : null}
       {tools}
       <View style={styles.tradeButtons}>
-        <TradeButtons contract={contract} isHiddenWhenLocked />
+        <TradeButtons contract={contract} isCompact />
       </View>
     </Row>
   ) : (

@@ -17,7 +17,7 @@ export default function FloatingNotice({ message, action }: Props): ReactElement
 const styles = StyleSheet.create({
   frame: {
     position: 'absolute',
-    top: spacing.sm,
+    top: 0,
     left: spacing.sm,
     right: spacing.sm,
     zIndex: 2,

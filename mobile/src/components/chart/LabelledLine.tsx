@@ -17,9 +17,9 @@ import LeaderLine from './LeaderLine';
 
 type Placement = {
   price: number;
-  /** The vertical centres of all labels, which stay inside the pane and apart. */
-  labelPositions: DerivedValue<number[]>;
-  labelIndex: number;
+  /** The vertical centres of the labels and axis tags of all lines, which stay apart. */
+  positions: DerivedValue<Array<{ labelY: number; axisTagY: number }>>;
+  lineIndex: number;
 };
 
 export type PriceLineProps = Placement & { contract: Contract };
@@ -36,8 +36,8 @@ type Props = Placement & {
 /** A line at a price. When the price is off the scale, its label stays in view with an arrow towards it. */
 export default function LabelledLine({
   price,
-  labelPositions,
-  labelIndex,
+  positions,
+  lineIndex,
   tone,
   priceText,
   draggedPrice,
@@ -47,11 +47,13 @@ export default function LabelledLine({
   const lineY = useDerivedValue(() =>
     projectValue(readProjection(y), draggedPrice?.get() ?? price),
   );
-  const labelY = useDerivedValue(() => {
+  const position = useDerivedValue(() => {
     const isDragged = draggedPrice !== undefined && draggedPrice.get() !== null;
-    // A new line mounts one frame before `labelPositions` has its entry.
-    return isDragged ? lineY.get() : (labelPositions.get()[labelIndex] ?? lineY.get());
+    // A new line mounts one frame before `positions` has its entry.
+    return isDragged ? undefined : positions.get()[lineIndex];
   });
+  const labelY = useDerivedValue(() => position.get()?.labelY ?? lineY.get());
+  const axisTagY = useDerivedValue(() => position.get()?.axisTagY ?? lineY.get());
   const isOnScale = useDerivedValue(() => lineY.get() >= 0 && lineY.get() <= height);
   const labelStyle = useAnimatedStyle(() => ({ transform: [{ translateY: labelY.get() }] }));
   const arrowStyle = useAnimatedStyle(() => ({
@@ -60,7 +62,13 @@ export default function LabelledLine({
   }));
   return (
     <>
-      <LeaderLine labelY={labelY} lineY={lineY} isVisible={isOnScale} color={colors[tone]}>
+      <LeaderLine
+        labelY={labelY}
+        lineY={lineY}
+        axisTagY={axisTagY}
+        isVisible={isOnScale}
+        color={colors[tone]}
+      >
         {priceText}
       </LeaderLine>
       <Animated.View style={[styles.label, labelStyle]}>

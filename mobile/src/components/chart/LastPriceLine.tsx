@@ -1,21 +1,20 @@
-import { formatPrice, type Ticks } from '@phusa/core';
-import { type ReactElement, useLayoutEffect } from 'react';
-import Animated, {
-  type SharedValue,
-  useAnimatedStyle,
-  useSharedValue,
-} from 'react-native-reanimated';
+import { formatPrice } from '@phusa/core';
+import type { ReactElement } from 'react';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { projectValue } from '../../chart/projection';
 import { colors } from '../../theme';
 import { readProjection } from './animatedProjection';
-import { useChartFormat, useChartReadout, usePaneScale } from './chartContexts';
+import {
+  useAnimatedLastPrice,
+  useChartFormat,
+  useChartReadout,
+  usePaneScale,
+} from './chartContexts';
 import PriceMarker, { markerStyles } from './PriceMarker';
 
-type Props = { initialPrice: Ticks };
-
-export default function LastPriceLine({ initialPrice }: Props): ReactElement {
+export default function LastPriceLine(): ReactElement {
   const { y, plotWidth, axisWidth } = usePaneScale();
-  const price = useSharedValue(initialPrice);
+  const price = useAnimatedLastPrice();
   const position = useAnimatedStyle(() => ({
     transform: [{ translateY: projectValue(readProjection(y), price.get()) }],
   }));
@@ -27,16 +26,14 @@ export default function LastPriceLine({ initialPrice }: Props): ReactElement {
         axisWidth={axisWidth}
         color={colors.gold}
       >
-        <LivePrice price={price} />
+        <LivePrice />
       </PriceMarker>
     </Animated.View>
   );
 }
 
-/** The only part that renders on a tick. It moves the line by writing `price`. */
-function LivePrice({ price }: { price: SharedValue<Ticks> }): string {
+/** The only part that renders on a tick. */
+function LivePrice(): string {
   const { tickSize, locale } = useChartFormat();
-  const close = useChartReadout().bars.liveCandle.c;
-  useLayoutEffect(() => price.set(close), [price, close]);
-  return formatPrice(close, tickSize, locale);
+  return formatPrice(useChartReadout().bars.liveCandle.c, tickSize, locale);
 }

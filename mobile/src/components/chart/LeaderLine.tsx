@@ -1,13 +1,15 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { type DerivedValue, useAnimatedStyle } from 'react-native-reanimated';
+import AxisTag from './AxisTag';
 import { useCurrentTile } from './chartContexts';
 import DashedLine from './DashedLine';
-import PriceMarker, { markerStyles } from './PriceMarker';
+import { markerStyles } from './PriceMarker';
 
 type Props = {
   labelY: DerivedValue<number>;
   lineY: DerivedValue<number>;
+  axisTagY: DerivedValue<number>;
   isVisible: DerivedValue<boolean>;
   color: string;
   /** The text of the tag on the price axis. */
@@ -24,6 +26,7 @@ const SLOPE_WIDTH = 16;
 export default function LeaderLine({
   labelY,
   lineY,
+  axisTagY,
   isVisible,
   color,
   children,
@@ -36,6 +39,9 @@ export default function LeaderLine({
   }));
   const labelSegmentStyle = useAnimatedStyle(() => ({
     transform: [{ translateY: labelY.get() - lineY.get() }],
+  }));
+  const axisTagStyle = useAnimatedStyle(() => ({
+    transform: [{ translateY: axisTagY.get() - lineY.get() }],
   }));
   const slopeStyle = useAnimatedStyle(() => {
     const drop = lineY.get() - labelY.get();
@@ -50,14 +56,12 @@ export default function LeaderLine({
           style={[styles.slope, { left: slopeLeft, backgroundColor: color }, slopeStyle]}
         />
       </Animated.View>
-      <PriceMarker
-        left={slopeLeft + SLOPE_WIDTH}
-        plotWidth={plotWidth}
-        axisWidth={axisWidth}
-        color={color}
-      >
-        {children}
-      </PriceMarker>
+      <DashedLine left={slopeLeft + SLOPE_WIDTH} right={plotWidth} color={color} />
+      <Animated.View style={[markerStyles.anchor, axisTagStyle]}>
+        <AxisTag plotWidth={plotWidth} axisWidth={axisWidth} color={color}>
+          {children}
+        </AxisTag>
+      </Animated.View>
     </Animated.View>
   );
 }

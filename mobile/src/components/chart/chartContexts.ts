@@ -1,4 +1,5 @@
-import type { Locale, Timeframe } from '@phusa/core';
+import type { Locale, Ticks, Timeframe } from '@phusa/core';
+import type { SharedValue } from 'react-native-reanimated';
 import type { Bars } from '../../chart/bars';
 import type { Tile } from '../../chart/tile';
 import { createRequiredContext } from '../../utils/createRequiredContext';
@@ -23,6 +24,10 @@ export const [ChartFormatContext, useChartFormat] =
 /** Changes on every tick and crosshair step, so only leaves read it. */
 export const [ChartReadoutContext, useChartReadout] =
   createRequiredContext<ChartReadout>('CandleChart');
+
+/** The live candle's close, for the UI thread. A tick renders none of its readers. */
+export const [LastPriceContext, useAnimatedLastPrice] =
+  createRequiredContext<SharedValue<Ticks>>('CandleChart');
 
 export const [TileContext, useCurrentTile] = createRequiredContext<Tile>('CandleChart');
 

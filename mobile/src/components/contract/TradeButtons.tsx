@@ -6,6 +6,7 @@ import { useRootNavigation } from '../../navigation/useRootNavigation';
 import { useIsOnline } from '../../store/network';
 import { useUser } from '../../store/session';
 import { spacing } from '../../theme';
+import AppText from '../common/AppText';
 import Button from '../common/Button';
 import Notice from '../common/Notice';
 import Row from '../common/Row';
@@ -13,20 +14,24 @@ import { useMarketStatus } from './useMarketStatus';
 
 type Props = {
   contract: Contract;
-  /** For a toolbar that has no room for the reason. */
-  isHiddenWhenLocked?: boolean;
+  /** For a toolbar one row high: while trading is locked, the reason replaces the buttons. */
+  isCompact?: boolean;
 };
 
 type LockReason = Exclude<KycState, 'Active'> | 'Delisted' | 'Halted' | 'Offline';
 
 /** Buy and Sell, which open the order ticket, with the reason when they are disabled. */
-export default function TradeButtons({ contract, isHiddenWhenLocked }: Props): ReactElement | null {
+export default function TradeButtons({ contract, isCompact }: Props): ReactElement {
   const { t } = useTranslation(['contract', 'common']);
   const navigation = useRootNavigation();
   const lockReason = getLockReason(useUser().kycState, useMarketStatus(contract), useIsOnline());
   const verifyAction = { label: t('verify'), onPress: () => navigation.navigate('Onboarding') };
-  if (lockReason && isHiddenWhenLocked) {
-    return null;
+  if (lockReason && isCompact) {
+    return (
+      <AppText variant="micro" tone="caution" align="right">
+        {t(`locked.${lockReason}`)}
+      </AppText>
+    );
   }
   return (
     <View style={styles.panel}>
