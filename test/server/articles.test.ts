@@ -40,15 +40,44 @@ test('a new article is a draft with a rendered body', async () => {
 test('editing a published article keeps its status and time', async () => {
   const id = await saveArticle();
   await analyst.call('setArticleStatus', { id, status: 'Published' });
-  const { publishedAt } = await readArticle(id);
+  const expected = await readArticle(id);
 
-  await saveArticle({ id, title: 'Edited' });
+  await saveArticle({ id, expected, title: 'Edited' });
 
   expect(await readArticle(id)).toMatchObject({
     title: 'Edited',
     status: 'Published',
-    publishedAt,
+    publishedAt: expected.publishedAt,
   });
+});
+
+test('a stale edit of an article is refused', async () => {
+  const id = await saveArticle();
+  const expected = await readArticle(id);
+  await saveArticle({ id, expected, title: 'First edit' });
+
+  await expect(saveArticle({ id, expected, title: 'Second edit' })).rejects.toMatchObject({
+    code: 'StaleEdit',
+  });
+
+  expect((await readArticle(id)).title).toBe('First edit');
+});
+
+test('a stale edit of a calendar entry is refused', async () => {
+  const entry = {
+    id: randomUUID(),
+    title: 'WASDE',
+    titleVi: 'WASDE',
+    publisher: 'USDA',
+    scheduledAt: 1,
+  };
+  const expected = { ...entry, status: 'Draft' };
+  await analyst.call('saveCalendarEntry', entry);
+  await analyst.call('saveCalendarEntry', { ...entry, expected, scheduledAt: 2 });
+
+  await expect(
+    analyst.call('saveCalendarEntry', { ...entry, expected, scheduledAt: 3 }),
+  ).rejects.toMatchObject({ code: 'StaleEdit' });
 });
 
 test('publishing twice is refused', async () => {

@@ -5,6 +5,7 @@ import { ingestAllSources } from '@phusa/backend/news/ingestSources';
 import { afterEach, beforeEach, describe, expect, test } from 'vitest';
 import { getLocalUrl, HOST } from '../../dev/stack/addresses';
 import { createIsolatedContext } from '../support/stack';
+import { createIsolatedStaff } from '../support/staff';
 
 const FEED = { kind: 'Feed', category: 'Macro', productCodes: [] };
 const SERIES = { kind: 'Series', nameVi: 'Mẫu', unit: '%', frequency: 'Daily', transform: 'Level' };
@@ -21,12 +22,16 @@ beforeEach(async () => {
 });
 afterEach(() => server.close().closeAllConnections());
 
+function servePath(path, respond) {
+  responders[path] = respond;
+  return `${getLocalUrl(server.address().port)}/${path}`;
+}
+
 async function serveSource(id, settings, respond) {
-  responders[id] = respond;
-  const url = `${getLocalUrl(server.address().port)}/${id}`;
+  const url = servePath(id, respond);
   await getNewsSources(context.db)
     .doc(id)
-    .set({ ...settings, id, name: id, url, lastRun: null });
+    .set({ ...settings, id, name: id, url, firstUrl: url, lastRun: null });
 }
 
 async function ingestText(settings, text) {
@@ -45,8 +50,12 @@ async function readNews() {
   return (await getNews(context.db).orderBy('title').get()).docs.map(item => item.data());
 }
 
+async function readSource(id) {
+  return (await getNewsSources(context.db).doc(id).get()).data();
+}
+
 async function readLastRun(id) {
-  return (await getNewsSources(context.db).doc(id).get()).get('lastRun');
+  return (await readSource(id)).lastRun;
 }
 
 async function readPoints() {
@@ -84,6 +93,57 @@ describe('a feed', () => {
     await ingestText(FEED, buildRss({ a: 'Corrected' }));
 
     expect(await readNews()).toMatchObject([{ status: 'Withdrawn' }]);
+  });
+});
+
+describe('a feed that an analyst saved', () => {
+  const respondWithFeed = response => response.end(buildRss({ a: 'First' }));
+  let analyst;
+  let source;
+
+  function editSource(overrides) {
+    return analyst.call('saveNewsSource', { ...source, expected: source, ...overrides });
+  }
+
+  beforeEach(async () => {
+    analyst = await createIsolatedStaff(['analyst'], context);
+    const url = servePath('feed', respondWithFeed);
+    await analyst.call('saveNewsSource', { ...FEED, id: 'source', name: 'Feed', url });
+    source = await readSource('source');
+  });
+
+  test('refuses a stale edit', async () => {
+    await editSource({ name: 'First edit' });
+
+    await expect(editSource({ name: 'Second edit' })).rejects.toMatchObject({ code: 'StaleEdit' });
+  });
+
+  test('takes an edit that started before a scheduled read', async () => {
+    await ingestAllSources(context);
+
+    await editSource({ name: 'Edited' });
+
+    expect((await readSource('source')).name).toBe('Edited');
+  });
+
+  test('cannot be added twice', async () => {
+    await expect(analyst.call('saveNewsSource', { ...source, id: 'copy' })).rejects.toMatchObject({
+      code: 'AlreadyExists',
+    });
+  });
+
+  test('repeats no item when it moves to another address', async () => {
+    const lastRun = await editSource({ url: servePath('moved', respondWithFeed) });
+
+    expect(lastRun).toMatchObject({ itemCount: 1, changedCount: 0 });
+  });
+
+  test('repeats no item when it is deleted and added again', async () => {
+    await analyst.call('deleteNewsSource', { id: source.id });
+
+    const lastRun = await analyst.call('saveNewsSource', { ...source, id: 'copy' });
+
+    expect(lastRun).toMatchObject({ itemCount: 1, changedCount: 0 });
   });
 });
 
@@ -128,4 +188,12 @@ test('a slow, huge, missing or broken source records its error and stops no othe
   expect((await readLastRun('missing')).error).toMatch(/HTTP 404/);
   expect((await readLastRun('slow')).error).toMatch(/timeout/);
   expect(await readNews()).toMatchObject([{ title: 'First' }]);
+});
+
+test('a network failure is recorded with its cause', async () => {
+  await serveSource('source', FEED, response => response.socket.end());
+
+  await ingestAllSources(context);
+
+  expect((await readLastRun('source')).error).toMatch(/^fetch failed: .+/);
 });

@@ -1,6 +1,7 @@
 import { type Contract, createRecommendation, Refusal } from '@phusa/core';
 import type { Handler } from '../functions/types';
 import { readMarket } from '../market/readMarket';
+import { assertUnchanged } from '../staff/assertUnchanged';
 import { getNews } from './collections';
 import { renderMarkdown } from './html';
 import { requireStatusChange } from './publication';
@@ -9,7 +10,7 @@ import { saveAudited } from './saveAudited';
 export const saveArticle: Handler<'saveArticle'> = async (
   context,
   analyst,
-  { recommendation, ...article },
+  { expected = null, recommendation, ...article },
 ) => {
   const symbols = [
     ...new Set(recommendation ? [recommendation.symbol, ...article.symbols] : article.symbols),
@@ -37,14 +38,17 @@ export const saveArticle: Handler<'saveArticle'> = async (
     context,
     { actorId: analyst.id, action: 'saveArticle' },
     getNews(context.db).doc(article.id),
-    stored => ({
-      status: 'Draft' as const,
-      publishedAt: null,
-      sourceId: null,
-      sourceUrl: null,
-      ...stored,
-      ...content,
-    }),
+    stored => {
+      assertUnchanged(stored, expected);
+      return {
+        status: 'Draft' as const,
+        publishedAt: null,
+        sourceId: null,
+        sourceUrl: null,
+        ...stored,
+        ...content,
+      };
+    },
   );
 };
 

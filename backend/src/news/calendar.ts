@@ -1,17 +1,22 @@
 import type { Handler } from '../functions/types';
+import { assertUnchanged } from '../staff/assertUnchanged';
 import { getCalendar } from './collections';
 import { requireStatusChange } from './publication';
 import { saveAudited } from './saveAudited';
 
-export const saveCalendarEntry: Handler<'saveCalendarEntry'> = async (context, analyst, entry) => {
+export const saveCalendarEntry: Handler<'saveCalendarEntry'> = async (
+  context,
+  analyst,
+  { expected = null, ...entry },
+) => {
   await saveAudited(
     context,
     { actorId: analyst.id, action: 'saveCalendarEntry' },
     getCalendar(context.db).doc(entry.id),
-    stored => ({
-      ...entry,
-      status: stored?.status ?? 'Draft',
-    }),
+    stored => {
+      assertUnchanged(stored, expected);
+      return { ...entry, status: stored?.status ?? 'Draft' };
+    },
   );
 };
 

@@ -27,7 +27,7 @@ export async function ingestFeed(
   }
 
   const snapshots = await db.getAll(
-    ...entries.map(entry => getNews(db).doc(getItemId(source.id, entry.key))),
+    ...entries.map(entry => getNews(db).doc(getItemId(source.firstUrl, entry.key))),
   );
   const symbols = await listSymbols(db, source.productCodes);
   const batch = db.batch();
@@ -66,8 +66,8 @@ export async function ingestFeed(
   return { itemCount: entries.length, changedCount };
 }
 
-function getItemId(sourceId: string, entryKey: string): string {
-  return createHash('sha256').update(`${sourceId} ${entryKey}`).digest('hex').slice(0, 32);
+function getItemId(feedUrl: string, entryKey: string): string {
+  return createHash('sha256').update(`${feedUrl} ${entryKey}`).digest('hex').slice(0, 32);
 }
 
 async function listSymbols(db: Firestore, productCodes: string[]): Promise<string[]> {

@@ -36,9 +36,14 @@ export async function ingestSource(
       : ingestSeries(context, source, text));
     outcome = { ...counts, error: null };
   } catch (error) {
-    outcome = { itemCount: 0, changedCount: 0, error: (error as Error).message };
+    outcome = { itemCount: 0, changedCount: 0, error: describeError(error as Error) };
   }
   const lastRun = { ...outcome, finishedAt: context.clock.now() };
   await getNewsSources(context.db).doc(source.id).update({ lastRun });
   return lastRun;
+}
+
+/** `fetch` reports every network failure as "fetch failed", with the reason in `cause`. */
+function describeError({ message, cause }: Error): string {
+  return cause instanceof Error && cause.message ? `${message}: ${cause.message}` : message;
 }

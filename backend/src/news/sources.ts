@@ -1,26 +1,48 @@
-import { Refusal } from '@phusa/core';
+import { type NewsSource, Refusal } from '@phusa/core';
+import type { Firestore } from 'firebase-admin/firestore';
 import type { Handler } from '../functions/types';
+import { assertUnchanged } from '../staff/assertUnchanged';
 import { writeAuditEntry } from '../staff/audit';
 import { retryOnConflict } from '../store/retryOnConflict';
 import { getMacro, getNewsSources } from './collections';
 import { ingestSource } from './ingestSources';
 import { saveAudited } from './saveAudited';
 
-export const saveNewsSource: Handler<'saveNewsSource'> = async (context, analyst, settings) => {
-  const sourceRef = getNewsSources(context.db).doc(settings.id);
-  const previousUrl = (await sourceRef.get()).data()?.url;
+export const saveNewsSource: Handler<'saveNewsSource'> = async (
+  context,
+  analyst,
+  { expected = null, ...settings },
+) => {
+  const { db } = context;
+  if (settings.kind === 'Feed') {
+    await assertUrlUnused(db, settings);
+  }
   const source = await saveAudited(
     context,
     { actorId: analyst.id, action: 'saveNewsSource' },
-    sourceRef,
-    () => ({ ...settings, lastRun: null }),
+    getNewsSources(db).doc(settings.id),
+    stored => {
+      // A scheduled read changes `lastRun`, which does not make an edit stale.
+      assertUnchanged(stored, expected && { ...expected, lastRun: stored?.lastRun ?? null });
+      return { ...settings, firstUrl: stored?.firstUrl ?? settings.url, lastRun: null };
+    },
   );
-  if (previousUrl !== source.url) {
+  if (expected?.url !== source.url) {
     // Points from another address may belong to another series.
-    await getMacro(context.db).doc(source.id).delete();
+    await getMacro(db).doc(source.id).delete();
   }
   return ingestSource(context, source);
 };
+
+async function assertUrlUnused(
+  db: Firestore,
+  { id, url }: Pick<NewsSource, 'id' | 'url'>,
+): Promise<void> {
+  const { docs } = await getNewsSources(db).where('url', '==', url).get();
+  if (docs.some(source => source.id !== id)) {
+    throw new Refusal('AlreadyExists');
+  }
+}
 
 /** A deleted series leaves the macro strip. The items of a deleted feed stay published. */
 export const deleteNewsSource: Handler<'deleteNewsSource'> = (context, analyst, { id }) =>

@@ -2,7 +2,15 @@ import { z } from 'zod';
 import { clientIdSchema, documentIdSchema, symbolSchema } from '../api/schemas';
 import type { CallableSpecs } from '../api/types';
 import { SIDES } from '../orders/types';
-import { MACRO_FREQUENCIES, MACRO_TRANSFORMS, NEWS_CATEGORIES, type NewsSource } from './types';
+import { createExpectedSchema } from '../settings/schemas';
+import {
+  type CalendarEntry,
+  MACRO_FREQUENCIES,
+  MACRO_TRANSFORMS,
+  NEWS_CATEGORIES,
+  type NewsItem,
+  type NewsSource,
+} from './types';
 
 const MAX_TAG_COUNT = 10;
 
@@ -11,6 +19,7 @@ const markdownSchema = z.string().trim().min(1).max(50_000);
 
 const sourceFields = {
   id: clientIdSchema,
+  expected: createExpectedSchema<NewsSource>().optional(),
   name: shortTextSchema,
   url: z.url({ protocol: /^https?$/ }).max(2000),
 };
@@ -21,12 +30,14 @@ const setStatusSpec = {
   response: z.void(),
 } as const;
 
+/** A save without `expected` creates the record. An edit passes the record that it started from. */
 export const newsCallables = {
   /** Creates a draft, or edits an article and keeps its status. Prices are decimal, as quoted. */
   saveArticle: {
     access: 'analyst',
     request: z.object({
       id: clientIdSchema,
+      expected: createExpectedSchema<NewsItem>().optional(),
       category: z.enum(NEWS_CATEGORIES),
       title: shortTextSchema,
       markdown: markdownSchema,
@@ -56,6 +67,7 @@ export const newsCallables = {
     access: 'analyst',
     request: z.object({
       id: clientIdSchema,
+      expected: createExpectedSchema<CalendarEntry>().optional(),
       title: shortTextSchema,
       titleVi: shortTextSchema,
       publisher: shortTextSchema,

@@ -77,6 +77,8 @@ export type NewsSource = (FeedSourceSettings | SeriesSourceSettings) & {
   id: string;
   name: string;
   url: string;
+  /** The `url` at creation. Item ids derive from it, so neither moving a feed nor adding it again repeats them. */
+  firstUrl: string;
   /** Null until first read. `error` is null after a successful read. */
   lastRun: {
     finishedAt: EpochMs;

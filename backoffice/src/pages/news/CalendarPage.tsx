@@ -64,7 +64,7 @@ function EntryDialog({ entry }: { entry?: CalendarEntry }): ReactElement {
       callable="saveCalendarEntry"
       defaultValues={
         entry
-          ? { ...entry, scheduledAt: formatTimeInput(entry.scheduledAt) }
+          ? { ...entry, expected: entry, scheduledAt: formatTimeInput(entry.scheduledAt) }
           : { id: crypto.randomUUID(), titleVi: '', title: '', publisher: '', scheduledAt: '' }
       }
       inputSchema={inputSchema}

@@ -32,6 +32,7 @@ export default function SourceDialog({ source }: { source?: NewsSource }): React
         ...EMPTY_SOURCE,
         id: crypto.randomUUID(),
         ...source,
+        expected: source ?? null,
         productCodes: source?.kind === 'Feed' ? source.productCodes.join(', ') : '',
       }}
       inputSchema={inputSchema}

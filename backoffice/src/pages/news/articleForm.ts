@@ -49,6 +49,7 @@ export const articleInputSchema = z.discriminatedUnion('hasRecommendation', [
 export function getArticleValues(article?: NewsItem, tickSize?: number): FieldValues {
   return {
     id: article?.id ?? crypto.randomUUID(),
+    expected: article ?? null,
     category: article?.category ?? 'Expert',
     title: article?.title ?? '',
     authorRole: article?.authorRole ?? '',
