@@ -32,6 +32,14 @@ test('a number cell with three decimals is not ambiguous', async () => {
   expect(await readTerms(file)).toEqual([{ ...TERMS, tickSize: 3.125 }]);
 });
 
+test('a close-by date cell with no time is a problem, as in a CSV file', async () => {
+  const row = buildRow({ longCloseBy: new Date('2099-11-20T00:00Z') });
+
+  const { problems } = await previewImport(await createXlsx({ Sheet1: [HEADER, row] }));
+
+  expect(problems).toMatchObject([{ column: 'longCloseBy', rule: 'MissingTime' }]);
+});
+
 test('counts leading empty rows in a row number', async () => {
   const file = await createXlsx({ Sheet1: [[], [], HEADER, [], buildRow({ name: null })] });
 

@@ -13,7 +13,9 @@ export function getCellText(cell: Cell): string {
   if (cell instanceof Date) {
     // Excel stores wall-clock time as a fraction of a day, so 21:00 can arrive as 20:59:59.999 UTC.
     const time = new Date(Math.round(cell.getTime() / SECOND_MS) * SECOND_MS);
-    return time.toISOString().slice(0, 'yyyy-MM-ddTHH:mm'.length).replace('T', ' ');
+    const [date, timeOfDay] = time.toISOString().slice(0, 'yyyy-MM-ddTHH:mm'.length).split('T');
+    // A date typed with no time is stored as midnight, and must not pass for a close-by time.
+    return timeOfDay === '00:00' ? date : `${date} ${timeOfDay}`;
   }
   if (typeof cell === 'number') {
     return formatNumberInput(Number(cell.toPrecision(EXCEL_SIGNIFICANT_DIGITS)));

@@ -62,7 +62,8 @@ export const en = {
       'Enter a real date with a four-digit year, such as 2027-03-25 or 25/03/2027. In Excel, format the cell as a date.',
     AmbiguousDate:
       'The day and month could be either way round. Write the year first, as in 2027-03-05 for 5 March.',
-    MissingTime: 'Add the time of day in Vietnam, as in 2027-03-25 21:00.',
+    MissingTime:
+      'Add the time of day in Vietnam, as in 2027-03-25 21:00. For midnight in Excel, format the cell as text.',
     InvalidCode: 'This is empty, has the wrong length or has characters that are not allowed.',
     InvalidOtp: 'Enter the six digits from the SMS.',
     InvalidUrl: 'Enter an address that starts with https:// or http://.',
@@ -162,7 +163,8 @@ export const vi: typeof en = {
       'Hãy nhập ngày có thật với năm đủ bốn chữ số, ví dụ 2027-03-25 hoặc 25/03/2027. Trong Excel, hãy định dạng ô là ngày.',
     AmbiguousDate:
       'Không rõ đâu là ngày, đâu là tháng. Hãy ghi năm trước, ví dụ 2027-03-05 cho ngày 5 tháng 3.',
-    MissingTime: 'Hãy ghi thêm giờ Việt Nam, ví dụ 2027-03-25 21:00.',
+    MissingTime:
+      'Hãy ghi thêm giờ Việt Nam, ví dụ 2027-03-25 21:00. Nếu là 00:00, hãy định dạng ô Excel là Text.',
     InvalidCode: 'Mục này đang trống, sai độ dài hoặc có ký tự không được phép.',
     InvalidOtp: 'Hãy nhập 6 chữ số trong tin nhắn.',
     InvalidUrl: 'Hãy nhập địa chỉ bắt đầu bằng https:// hoặc http://.',
