@@ -4,7 +4,9 @@ import {
   type Candle,
   DAY_MS,
   getCandleStart,
+  HOUR_MS,
   type LiveCandles,
+  type Lots,
   MINUTE_MS,
   type Ticks,
   type Timeframe,
@@ -24,8 +26,13 @@ type HistoryOptions = {
   endPrice: Ticks;
 };
 
-const DAILY_VOLATILITY = 0.018;
-const MEAN_LOTS_PER_MINUTE = 100;
+/** These two are close to those of the live price walk, so that the history joins it without a seam. */
+const DAILY_VOLATILITY = 0.022;
+const MEAN_LOTS_PER_MINUTE = 90;
+
+/** The mean of a candle's high minus its low, in standard deviations of its return. */
+const MEAN_RANGE = 1.6;
+const ACTIVITY_PERIODS_MS = [5 * MINUTE_MS, HOUR_MS, DAY_MS];
 
 /** Generates a random walk that ends at `endPrice`. Every timeframe aggregates the same steps. */
 export function generateSampleHistory(options: HistoryOptions): SampleHistory {
@@ -46,9 +53,10 @@ export function generateSampleHistory(options: HistoryOptions): SampleHistory {
 
 function generateStepCandles({ seed, steps, liveCandles, endPrice }: HistoryOptions): Candle[] {
   const getRandom = createRandomGenerator(seed);
-  const drawReturn = ({ timeframe }: HistoryStep): number => {
+  const drawVolume = createVolumeGenerator(getRandom);
+  const drawReturn = (step: HistoryStep): number => {
     const standardNormal = 2 * (getRandom() + getRandom() + getRandom()) - 3;
-    return standardNormal * DAILY_VOLATILITY * Math.sqrt(TIMEFRAME_MS[timeframe] / DAY_MS);
+    return standardNormal * getVolatility(step);
   };
   let totalReturn = 0;
   const cumulativeReturns = steps.map(step => (totalReturn += drawReturn(step)));
@@ -67,17 +75,32 @@ function generateStepCandles({ seed, steps, liveCandles, endPrice }: HistoryOpti
     const o = getPriceAfter(index);
     const c = getPriceAfter(index + 1);
     const drawWick = (): Ticks => Math.round(Math.abs((c * drawReturn(step)) / 2));
-    const meanLots = (MEAN_LOTS_PER_MINUTE * TIMEFRAME_MS[step.timeframe]) / MINUTE_MS;
-    const v = Math.ceil(meanLots * (0.2 + 8 * getRandom() ** 9));
-    return {
-      t: step.time,
-      o,
-      h: Math.max(o, c) + drawWick(),
-      l: Math.min(o, c) - drawWick(),
-      c,
-      v,
-    };
+    const h = Math.max(o, c) + drawWick();
+    const l = Math.min(o, c) - drawWick();
+    const relativeRange = (h - l) / (MEAN_RANGE * getVolatility(step) * Math.max(Math.abs(c), 1));
+    return { t: step.time, o, h, l, c, v: drawVolume(step, relativeRange) };
   });
+}
+
+function getVolatility({ timeframe }: HistoryStep): number {
+  return DAILY_VOLATILITY * Math.sqrt(TIMEFRAME_MS[timeframe] / DAY_MS);
+}
+
+/** Volume rises with the range. Each of `ACTIVITY_PERIODS_MS` scales it at random, so that it varies on every timeframe. */
+function createVolumeGenerator(
+  getRandom: () => number,
+): (step: HistoryStep, relativeRange: number) => Lots {
+  const factorsByPeriod: Record<string, number> = {};
+  return ({ time, timeframe }, relativeRange) => {
+    const stepMs = TIMEFRAME_MS[timeframe];
+    let volume = MEAN_LOTS_PER_MINUTE * (stepMs / MINUTE_MS) * (0.3 + 0.7 * relativeRange);
+    for (const periodMs of ACTIVITY_PERIODS_MS.filter(period => period >= stepMs)) {
+      const periodKey = `${periodMs} ${Math.floor(time / periodMs)}`;
+      factorsByPeriod[periodKey] ??= 0.5 + getRandom();
+      volume *= factorsByPeriod[periodKey];
+    }
+    return Math.ceil(volume);
+  };
 }
 
 /** The Park–Miller generator. It returns numbers between 0 and 1. */

@@ -6,8 +6,8 @@ import type { SimulatedExchange } from './simulatedExchange';
 /** The chance that a commodity trades in a given second. Each trade costs the emulator a write. */
 const TRADE_PROBABILITY = 0.5;
 
-/** The largest relative move of one trade. It gives a daily volatility of about 3.6%. */
-const MAX_TRADE_RETURN = 0.0003;
+/** The largest relative move of one trade. It gives a daily volatility of about 2.4%. */
+const MAX_TRADE_RETURN = 0.0002;
 
 /** Moves every open market at random, all contracts of a commodity together. Returns a stop function. */
 export function startPriceWalk(

@@ -42,6 +42,16 @@ test.each([
   expect(candles).toEqual(aggregates);
 });
 
+test.each(TIMEFRAMES)('%s volume varies, and no bar dwarfs the others', timeframe => {
+  const volumes = candlesByTimeframe[timeframe]
+    .slice(-61, -1)
+    .map(candle => candle.v)
+    .sort((a, b) => a - b);
+  const peakToMedian = volumes[59] / volumes[30];
+  expect(peakToMedian).toBeGreaterThan(1.5);
+  expect(peakToMedian).toBeLessThan(5);
+});
+
 test('pinning the end price puts no trend into the recent candles', () => {
   const minuteCandles = candlesByTimeframe['1m'];
   expect(Math.abs(minuteCandles[0].o / 3740 - 1)).toBeLessThan(0.04);
