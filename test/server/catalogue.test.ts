@@ -32,6 +32,11 @@ function setStatus(expectedStatus, status) {
   return staff.call('setContractStatus', { symbol, expectedStatus, status });
 }
 
+async function haltAndClose() {
+  await setStatus('Open', 'Halted');
+  await setStatus('Halted', 'Closed');
+}
+
 async function readContract(contractSymbol = symbol) {
   return (await getContracts(staff.db).doc(contractSymbol).get()).data();
 }
@@ -134,31 +139,35 @@ describe('saveContracts', () => {
 });
 
 describe('setContractStatus', () => {
+  test('an Open contract cannot be Closed without a halt', async () => {
+    await expect(setStatus('Open', 'Closed')).rejects.toMatchObject({ code: 'InvalidRequest' });
+  });
+
   test.each([
     ['a position', getPositions, { symbol, netQty: -1 }],
     ['an open order', getOrders, { symbol, status: 'Pending' }],
   ])('a contract with %s cannot be Closed', async (_name, getCollection, record) => {
     await getCollection(staff.db).add(record);
 
-    await expect(setStatus('Open', 'Closed')).rejects.toMatchObject({ code: 'ContractInUse' });
+    await expect(haltAndClose()).rejects.toMatchObject({ code: 'ContractInUse' });
   });
 
   test('a contract whose orders have all ended can be Closed', async () => {
     await getOrders(staff.db).add({ symbol, status: 'Cancelled' });
 
-    await setStatus('Open', 'Closed');
+    await haltAndClose();
 
     expect((await readContract()).status).toBe('Closed');
   });
 
   test('a decision based on an older status is refused', async () => {
-    await setStatus('Open', 'Closed');
+    await haltAndClose();
 
     await expect(setStatus('Open', 'Halted')).rejects.toMatchObject({ code: 'AlreadyHandled' });
   });
 
   test('a reopened contract takes the rate that was set while it was Closed', async () => {
-    await setStatus('Open', 'Closed');
+    await haltAndClose();
     await setRate({ vndPerUnit: 26_000 });
 
     await setStatus('Closed', 'Open');

@@ -1,9 +1,15 @@
-import { getAccounts, getPositions } from '@phusa/backend/store/collections';
+import {
+  getAccounts,
+  getContracts,
+  getIncidents,
+  getPositions,
+} from '@phusa/backend/store/collections';
 import { readMarket } from '@phusa/backend/market/readMarket';
 import { getListingTerms, getUserScopedId } from '@phusa/core';
 import { expect, test } from 'vitest';
 import { DEFAULT_MARKET, drainGateway, listTestContract, setMarket } from '../support/market';
 import { getContext } from '../support/stack';
+import { startTestGateway } from '../support/testGateway';
 import { createTestUser } from '../support/users';
 
 test('the running gateway quotes an imported contract and fills an order in it', async () => {
@@ -40,11 +46,29 @@ async function openPosition(balanceVnd) {
 
 test('a contract in which an order has filled cannot be Closed', async () => {
   const { staff, terms } = await openPosition(5_000_000);
-  const request = { symbol: terms.symbol, expectedStatus: 'Open', status: 'Closed' };
+  const { symbol } = terms;
+  await staff.call('setContractStatus', { symbol, expectedStatus: 'Open', status: 'Halted' });
+  const request = { symbol, expectedStatus: 'Halted', status: 'Closed' };
 
   await expect(staff.call('setContractStatus', request)).rejects.toMatchObject({
     code: 'ContractInUse',
   });
+});
+
+test('a contract that was Closed under an order in flight is Halted again, with an incident', async () => {
+  const gateway = await startTestGateway();
+  const { db } = gateway.context;
+  const trader = await gateway.createTrader();
+  const { symbol } = await trader.place({ id: 'a', type: 'Limit', price: 186 });
+  const contractRef = getContracts(db).doc(symbol);
+
+  await contractRef.update({ status: 'Closed' });
+  await gateway.restart();
+
+  expect((await contractRef.get()).get('status')).toBe('Halted');
+  expect((await getIncidents(db).get()).docs.map(incident => incident.data())).toMatchObject([
+    { kind: 'ExposureInClosedContract', userId: trader.id, symbol },
+  ]);
 });
 
 test('a margin rise that starts a margin call stores the ratio by which accounts are listed', async () => {

@@ -15,7 +15,7 @@ export const setContractStatus: Handler<'setContractStatus'> = (context, actor, 
     if (!contract) {
       throw new Refusal('NotFound');
     }
-    if (contract.status !== expectedStatus || contract.status === status) {
+    if (contract.status !== expectedStatus) {
       throw new Refusal('AlreadyHandled');
     }
     if (status === 'Closed' && (await isContractInUse(db, symbol))) {

@@ -9,6 +9,7 @@ import { createBackgroundTasks } from './backgroundTasks';
 import { closeExpiredContracts } from './closeExpiredContracts';
 import { createExchangeLink } from './exchangeLink';
 import { createExchangeListener } from './exchangeListener';
+import { haltClosedContractsInUse } from './haltClosedContractsInUse';
 import { createMarketSweep } from './marketSweep';
 import { createOrderTriggers } from './triggers/orderTriggers';
 import { startPriceAlerts } from './triggers/priceAlerts';
@@ -93,6 +94,7 @@ export async function startGateway(options: GatewayOptions): Promise<Gateway> {
       alerts.sweep(),
     ]);
     await closeExpiredContracts(context, feed.contracts, workers.listAccounts());
+    await haltClosedContractsInUse(context, feed.contracts, workers.listAccounts());
   }
 
   return {

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { symbolSchema } from '../api/schemas';
 import type { CallableSpecs } from '../api/types';
-import { CONTRACT_STATUSES, type ExchangeRate } from '../contracts/types';
+import { CONTRACT_STATUSES, type ContractStatus, type ExchangeRate } from '../contracts/types';
 import { currencySchema, createExpectedSchema } from '../settings/schemas';
 import { describeRule } from '../staff/rules';
 import { type ListingTerms, listingTermsSchema } from './terms';
@@ -11,6 +11,13 @@ export const MAX_CONTRACT_CHANGES = 500;
 
 /** A mistyped rate would revalue every account, so a larger change needs `isLargeChangeConfirmed`. */
 export const LARGE_RATE_CHANGE_PCT = 5;
+
+/** A contract is Halted before it is Closed, so that it has stopped taking orders. */
+export const NEXT_CONTRACT_STATUSES: Record<ContractStatus, ContractStatus[]> = {
+  Open: ['Halted'],
+  Halted: ['Closed', 'Open'],
+  Closed: ['Open'],
+};
 
 const contractChangeSchema = z.object({
   expected: createExpectedSchema<ListingTerms>(),
@@ -43,11 +50,15 @@ export const catalogueCallables = {
   },
   setContractStatus: {
     access: 'operations',
-    request: z.object({
-      symbol: symbolSchema,
-      expectedStatus: z.enum(CONTRACT_STATUSES),
-      status: z.enum(CONTRACT_STATUSES),
-    }),
+    request: z
+      .object({
+        symbol: symbolSchema,
+        expectedStatus: z.enum(CONTRACT_STATUSES),
+        status: z.enum(CONTRACT_STATUSES),
+      })
+      .refine(({ expectedStatus, status }) =>
+        NEXT_CONTRACT_STATUSES[expectedStatus].includes(status),
+      ),
     response: z.void(),
   },
   /** Applies at once to every contract quoted in `currency` that is not Closed. */

@@ -3,7 +3,12 @@ import type { EpochMs, Lots } from '../units';
 /** `incidents/{id}`: a disagreement that operations must resolve. */
 export type Incident = {
   id: string;
-  kind: 'UnmatchedFill' | 'ExchangePositionMismatch' | 'BalanceMismatch' | 'FillPositionMismatch';
+  kind:
+    | 'UnmatchedFill'
+    | 'ExchangePositionMismatch'
+    | 'BalanceMismatch'
+    | 'FillPositionMismatch'
+    | 'ExposureInClosedContract';
   userId: string | null;
   symbol: string | null;
   details: Record<string, string | number | null>;

@@ -46,6 +46,7 @@ export const en = {
       ExchangePositionMismatch: 'Position differs from the exchange',
       BalanceMismatch: 'Balance differs from the ledger',
       FillPositionMismatch: 'Position differs from the fills',
+      ExposureInClosedContract: 'Order in a closed contract, which is halted again',
     },
     details: {
       balanceVnd: 'Balance',
@@ -182,6 +183,7 @@ export const vi: typeof en = {
       ExchangePositionMismatch: 'Vị thế lệch với Sở',
       BalanceMismatch: 'Số dư lệch với sổ cái',
       FillPositionMismatch: 'Vị thế lệch với các lần khớp',
+      ExposureInClosedContract: 'Có lệnh ở hợp đồng đã đóng, hợp đồng được chuyển về tạm ngừng',
     },
     details: {
       balanceVnd: 'Số dư',

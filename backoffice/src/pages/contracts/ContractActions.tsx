@@ -1,23 +1,16 @@
-import type { Contract, ContractStatus } from '@phusa/core';
+import { type Contract, NEXT_CONTRACT_STATUSES } from '@phusa/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import DialogButton from '../../components/dialog/DialogButton';
 import FormDialog from '../../components/dialog/FormDialog';
 import ContractDialog from './ContractDialog';
 
-/** Closing is offered only after a halt, when no new order can arrive. */
-const NEXT_STATUSES: Record<ContractStatus, ContractStatus[]> = {
-  Open: ['Halted'],
-  Halted: ['Closed', 'Open'],
-  Closed: ['Open'],
-};
-
 export default function ContractActions({ contract }: { contract: Contract }): ReactElement {
   const { t } = useTranslation();
   const { symbol } = contract;
   return (
     <>
-      {NEXT_STATUSES[contract.status].map(status => {
+      {NEXT_CONTRACT_STATUSES[contract.status].map(status => {
         const label = t(`contracts.statusActions.${status}`);
         const dialog = (
           <FormDialog
