@@ -27,6 +27,9 @@ export default function PhusaApp({ device, createFirebase }: Props): ReactElemen
 
   useEffect(() => {
     void sessionController.load();
+    // Android remounts the app in the same runtime when it recreates the activity,
+    // and `initializeAuth` throws while the previous Firebase app exists.
+    return sessionController.close;
   }, [sessionController]);
 
   return (

@@ -15,7 +15,7 @@ export const AVERAGE_COLORS = [
   colors.secondary,
 ];
 
-export const averageSchema = z.object({
+const averageSchema = z.object({
   kind: z.enum(AVERAGE_KINDS),
   period: z.int().min(1).max(MAX_AVERAGE_PERIOD),
 });

@@ -34,7 +34,7 @@ export type Formatters = {
   formatContractName: (contract: Contract) => string;
 };
 
-export const FORMATTERS: Record<Locale, Formatters> = {
+const FORMATTERS: Record<Locale, Formatters> = {
   vi: createFormatters('vi'),
   en: createFormatters('en'),
 };

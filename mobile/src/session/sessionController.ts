@@ -57,6 +57,13 @@ export function createSessionController(
     }
   }
 
+  function close(): void {
+    const { connection } = state.getValue();
+    stopWatchingSession();
+    state.setValue(INITIAL_STATE);
+    connection?.close();
+  }
+
   async function signIn({ customToken, user, opensOnboarding }: SignInResult): Promise<void> {
     await state.getValue().connection?.signIn(customToken);
     updateState({ phase: 'pinSetup', user, opensOnboarding, lastSignOut: null });
@@ -190,6 +197,7 @@ export function createSessionController(
     getValue: state.getValue,
     subscribe: state.subscribe,
     load: () => load().catch(reportStorageFailure),
+    close,
     changePin: storage.savePin,
     signIn,
     completePinSetup,

@@ -29,6 +29,8 @@ export type SignInResult = { customToken: string; user: User; opensOnboarding: b
 export type SessionController = Observable<SessionState> & {
   /** Reads secure storage, and enters `locked`, `signedOut` or `storageFailed`. */
   load: () => Promise<void>;
+  /** Closes the connection and keeps the saved session. `load` starts again. */
+  close: () => void;
   signIn: (result: SignInResult) => Promise<void>;
   /** Saves the session under its first PIN. Until then it exists only in memory. */
   completePinSetup: (pin: string) => Promise<void>;

@@ -9,6 +9,7 @@ import AppText from '../common/AppText';
 import Icon from '../common/Icon';
 import Row from '../common/Row';
 import Touchable from '../common/Touchable';
+import { useAnnouncement } from '../common/useAnnouncement';
 
 type Props = {
   prompt: string;
@@ -34,6 +35,7 @@ export default function PinPad({
   const [digits, setDigits] = useState('');
   const [hasStorageFailed, setHasStorageFailed] = useState(false);
   const shownError = hasStorageFailed ? t('pin.storageFailed') : error;
+  useAnnouncement(shownError ?? prompt);
 
   function changeDigits(nextDigits: string): void {
     if (digits.length === PIN_LENGTH) {
@@ -65,7 +67,7 @@ export default function PinPad({
   return (
     <View style={styles.pad}>
       <View style={styles.entry}>
-        <AppText variant="section" align="center" aria-live="polite">
+        <AppText variant="section" align="center">
           {prompt}
         </AppText>
         <Row

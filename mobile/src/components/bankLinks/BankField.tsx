@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { colors, radii, spacing } from '../../theme';
 import { useFieldErrorMessage } from '../auth/useFieldErrorMessage';
 import AppText from '../common/AppText';
+import FieldError from '../common/FieldError';
 import Icon from '../common/Icon';
 import Touchable from '../common/Touchable';
 import BankPickerSheet from './BankPickerSheet';
@@ -39,11 +40,7 @@ export default function BankField(): ReactElement {
         </AppText>
         <Icon glyph={ChevronDown} />
       </Touchable>
-      {errorMessage ? (
-        <AppText role="alert" variant="caption" tone="down">
-          {errorMessage}
-        </AppText>
-      ) : null}
+      <FieldError message={errorMessage} />
       {isPickerOpen ? (
         <BankPickerSheet onSelect={selectBank} onClose={() => setIsPickerOpen(false)} />
       ) : null}

@@ -1,4 +1,4 @@
-import { getOpenQty, isAmendable, type Order, type OrderType, type Ticks } from '@phusa/core';
+import { isAmendable, type Order, type OrderType, type Ticks } from '@phusa/core';
 import ChevronsUpDown from 'lucide-react-native/icons/chevrons-up-down';
 import Clock from 'lucide-react-native/icons/clock';
 import { type ReactElement, useState } from 'react';
@@ -47,7 +47,7 @@ export default function OrderLine({
   const isMovable = useIsOnline() && isAmendable(order);
   const { gesture, draggedPrice } = useLineDrag(price, isMovable, setProposedPrice);
   const tone = order.side === 'Buy' ? 'up' : 'down';
-  const sideAndQty = `${t(`common:sides.${order.side}`)} ${getOpenQty(order)}`;
+  const sideAndQty = `${t(`common:sides.${order.side}`)} ${order.qty - order.filledQty}`;
   const title = `${sideAndQty} ${TYPE_ABBREVIATIONS[order.type] ?? ''}`.trim();
   const priceText = <LinePrice price={price} draggedPrice={draggedPrice} tickSize={tickSize} />;
 
@@ -66,7 +66,8 @@ export default function OrderLine({
 
   const sliderProps: ViewProps = {
     accessible: true,
-    role: 'slider',
+    // iOS maps no accessibility trait to `role: 'slider'`.
+    accessibilityRole: 'adjustable',
     'aria-label': `${sideAndQty} · ${t(`common:orderTypes.${order.type}`)}`,
     'aria-valuenow': price,
     'aria-valuetext': formatPrice(price, tickSize),

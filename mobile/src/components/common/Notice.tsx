@@ -4,6 +4,7 @@ import { radii, spacing, tints } from '../../theme';
 import AppText from './AppText';
 import Button from './Button';
 import Row from './Row';
+import { useAnnouncement } from './useAnnouncement';
 
 type Props = {
   message: string;
@@ -13,6 +14,8 @@ type Props = {
 };
 
 export default function Notice({ message, title, tone = 'gold', action }: Props): ReactElement {
+  // The title is preferred, because a message can hold a figure that changes on every tick.
+  useAnnouncement(tone === 'down' || tone === 'up' ? (title ?? message) : undefined);
   return (
     <Row style={[styles.notice, tints[tone]]}>
       <View role={tone === 'down' ? 'alert' : undefined} aria-live="polite" style={styles.text}>

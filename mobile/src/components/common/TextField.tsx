@@ -1,7 +1,9 @@
 import { type ReactElement, type ReactNode, type Ref, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 import { colors, fonts, MAX_FONT_SCALE, MIN_TAP_SIZE, radii, spacing } from '../../theme';
 import AppText from './AppText';
+import FieldError from './FieldError';
 
 export type TextFieldProps = TextInputProps & {
   label: string;
@@ -27,8 +29,8 @@ export default function TextField({
   style,
   ...inputProps
 }: TextFieldProps): ReactElement {
+  const { t } = useTranslation('common');
   const [isFocused, setIsFocused] = useState(false);
-  const footnote = error ?? hint;
   return (
     <View style={styles.field}>
       {isLabelHidden ? null : (
@@ -42,6 +44,8 @@ export default function TextField({
         {leading}
         <TextInput
           aria-label={label}
+          // iOS number pads have no return key. This adds one above them.
+          inputAccessoryViewButtonLabel={t('done')}
           keyboardAppearance="dark"
           maxFontSizeMultiplier={MAX_FONT_SCALE}
           placeholderTextColor={colors.faint}
@@ -59,13 +63,10 @@ export default function TextField({
         />
         {trailing}
       </View>
-      {footnote ? (
-        <AppText
-          variant="caption"
-          tone={error ? 'down' : 'secondary'}
-          role={error ? 'alert' : undefined}
-        >
-          {footnote}
+      <FieldError message={error} />
+      {hint && !error ? (
+        <AppText variant="caption" tone="secondary">
+          {hint}
         </AppText>
       ) : null}
     </View>

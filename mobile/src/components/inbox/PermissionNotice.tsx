@@ -1,7 +1,6 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
-import { type ReactElement, useEffect } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { foregroundState } from '../../store/foreground';
 import { useDevice } from '../../store/platform';
 import Notice from '../common/Notice';
 
@@ -18,8 +17,6 @@ export default function PermissionNotice(): ReactElement | null {
     mutationFn: notifications.requestPermission,
     onSettled: () => refetch(),
   });
-
-  useEffect(() => foregroundState.subscribe(refetch), [refetch]);
 
   const action = request.isIdle
     ? { label: t('settings.allow'), onPress: request.mutate }

@@ -9,6 +9,7 @@ import { useFieldErrorMessage } from '../auth/useFieldErrorMessage';
 import AppText from '../common/AppText';
 import Button from '../common/Button';
 import Card from '../common/Card';
+import FieldError from '../common/FieldError';
 import Icon from '../common/Icon';
 import Sheet from '../common/Sheet';
 import Touchable from '../common/Touchable';
@@ -39,11 +40,7 @@ export default function ConsentField({ name }: Props): ReactElement {
         </AppText>
       </Touchable>
       <View style={styles.details}>
-        {errorMessage ? (
-          <AppText role="alert" variant="caption" tone="down">
-            {errorMessage}
-          </AppText>
-        ) : null}
+        <FieldError message={errorMessage} />
         <Button
           kind="link"
           label={t(`${name}.read`)}

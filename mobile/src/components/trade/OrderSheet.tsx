@@ -6,9 +6,10 @@ import { useIsOnline } from '../../store/network';
 import { useOpenOrders } from '../../store/portfolio';
 import Button from '../common/Button';
 import Notice from '../common/Notice';
-import Sheet from '../common/Sheet';
+import SheetBody from '../common/SheetBody';
+import SheetFrame from '../common/SheetFrame';
 import { useOrderContext } from '../ticket/useOrderContext';
-import AmendSheet from './AmendSheet';
+import AmendForm from './AmendForm';
 import OrderSummary from './OrderSummary';
 
 type Props = { initialOrder: Order; onCancel: (order: Order) => void; onClose: () => void };
@@ -25,9 +26,11 @@ export default function OrderSheet({ initialOrder, onCancel, onClose }: Props): 
 
   if (!order) {
     return (
-      <Sheet title={t('order.title')} onClose={onClose}>
-        <Notice message={t('order.ended')} />
-      </Sheet>
+      <SheetFrame title={t('order.title')} onClose={onClose}>
+        <SheetBody>
+          <Notice message={t('order.ended')} />
+        </SheetBody>
+      </SheetFrame>
     );
   }
   const cancelButton = (
@@ -41,27 +44,30 @@ export default function OrderSheet({ initialOrder, onCancel, onClose }: Props): 
   // An order is not amendable while its own amendment is in flight.
   if (context && contract && (isAmendable(order) || amend.isPending)) {
     return (
-      <AmendSheet
-        order={order}
-        contract={contract}
-        context={context}
-        cancelButton={cancelButton}
-        isSaving={amend.isPending}
-        error={amend.error}
-        onSave={changes =>
-          amend.mutate({ ...changes, id }, { onSuccess: amended => amended && onClose() })
-        }
-        onClose={onClose}
-      />
+      <SheetFrame title={t('order.amendTitle')} onClose={onClose}>
+        <AmendForm
+          order={order}
+          contract={contract}
+          context={context}
+          cancelButton={cancelButton}
+          isSaving={amend.isPending}
+          error={amend.error}
+          onSave={changes =>
+            amend.mutate({ ...changes, id }, { onSuccess: amended => amended && onClose() })
+          }
+        />
+      </SheetFrame>
     );
   }
   return (
-    <Sheet title={t('order.title')} onClose={onClose} footer={cancelButton}>
-      <OrderSummary order={order} />
-      <Notice
-        tone="secondary"
-        message={t(order.isArmed ? 'order.notAmendable' : 'order.awaitsEntry')}
-      />
-    </Sheet>
+    <SheetFrame title={t('order.title')} onClose={onClose}>
+      <SheetBody footer={cancelButton}>
+        <OrderSummary order={order} />
+        <Notice
+          tone="secondary"
+          message={t(order.isArmed ? 'order.notAmendable' : 'order.awaitsEntry')}
+        />
+      </SheetBody>
+    </SheetFrame>
   );
 }

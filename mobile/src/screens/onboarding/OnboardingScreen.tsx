@@ -1,4 +1,5 @@
 import { getOnboardingStep, type OnboardingStep } from '@phusa/core';
+import { usePreventRemove } from '@react-navigation/native';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -23,6 +24,7 @@ export default function OnboardingScreen({
   const step = revisitedStep ?? getOnboardingStep(user);
   const resume = (): void => setRevisitedStep(null);
   const goBack = revisitedStep ? resume : navigation.goBack;
+  usePreventRemove(revisitedStep !== null, resume);
 
   switch (step) {
     case 'profile':

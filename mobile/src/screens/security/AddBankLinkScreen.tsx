@@ -1,5 +1,6 @@
 import { type BankAccount, getBankName } from '@phusa/core';
-import type { ReactElement } from 'react';
+import { usePreventRemove } from '@react-navigation/native';
+import { type ReactElement, useRef } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useApiClient } from '../../api/client';
@@ -24,12 +25,19 @@ export default function AddBankLinkScreen({
   const { callFunction } = useApiClient();
   const form = useBankAccountForm('addedBank');
   const otpRequest = useCallable('requestBankLinkOtp');
+  const isLinkAdded = useRef(false);
   const title = t('bankLinks.add');
+
+  // The system's back action returns from the code to the form, as the header's button does.
+  usePreventRemove(otpRequest.isSuccess, ({ data }) =>
+    isLinkAdded.current ? navigation.dispatch(data.action) : otpRequest.reset(),
+  );
 
   async function addLink(bankAccount: BankAccount, code: string): Promise<void> {
     await callFunction('addBankLink', { ...bankAccount, code });
     form.setValue('bankCode', '');
     form.setValue('accountNumber', '');
+    isLinkAdded.current = true;
     navigation.goBack();
   }
 

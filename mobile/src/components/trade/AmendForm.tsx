@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import Button from '../common/Button';
 import Row from '../common/Row';
-import Sheet from '../common/Sheet';
+import SheetBody from '../common/SheetBody';
 import { getLegPnl } from '../ticket/estimates';
 import LegFields from '../ticket/LegFields';
 import LevelField from '../ticket/LevelField';
@@ -25,10 +25,9 @@ type Props = {
   isSaving: boolean;
   error: Error | null;
   onSave: (changes: AmendmentInput) => void;
-  onClose: () => void;
 };
 
-export default function AmendSheet({
+export default function AmendForm({
   order,
   contract,
   context,
@@ -36,7 +35,6 @@ export default function AmendSheet({
   isSaving,
   error,
   onSave,
-  onClose,
 }: Props): ReactElement {
   const { t } = useTranslation(['trade', 'ticket']);
   const { form, values, legNames, changes, preview } = useAmendment(order, contract, context);
@@ -62,7 +60,7 @@ export default function AmendSheet({
     </>
   );
   return (
-    <Sheet title={t('order.amendTitle')} onClose={onClose} footer={footer}>
+    <SheetBody footer={footer}>
       <FormProvider {...form}>
         <OrderSummary order={order} />
         {levelField ? <LevelField name={levelField} contract={contract} refusal={refusal} /> : null}
@@ -80,7 +78,7 @@ export default function AmendSheet({
           />
         ) : null}
       </FormProvider>
-    </Sheet>
+    </SheetBody>
   );
 }
 
