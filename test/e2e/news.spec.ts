@@ -5,30 +5,10 @@ import { DAY_MS } from '@phusa/core';
 import { listTestContract, setMarket } from '../support/market';
 import { getContext } from '../support/stack';
 import { createTestUser } from '../support/users';
+import { buildRecommendation, publishArticle } from './support/articles';
 import { expect, test } from './support/fixtures';
 import { openContract } from './support/markets';
 import { signIn } from './support/signIn';
-
-async function publishArticle(contract, overrides = {}) {
-  const analyst = await createTestUser({ roles: ['analyst'] });
-  const id = randomUUID();
-  const title = `View on ${contract.symbol}`;
-  const article = {
-    id,
-    title,
-    category: 'Expert',
-    markdown: 'Stocks are **tight**.',
-    authorRole: 'Metals analyst',
-    symbols: [contract.symbol],
-  };
-  await analyst.call('saveArticle', { ...article, ...overrides });
-  await analyst.call('setArticleStatus', { id, status: 'Published' });
-  return { title, withdraw: () => analyst.call('setArticleStatus', { id, status: 'Withdrawn' }) };
-}
-
-function buildRecommendation(contract, validUntil) {
-  return { symbol: contract.symbol, side: 'Buy', entry: 186, stop: 185, target: 189, validUntil };
-}
 
 async function openNews(page, tabName = 'Macro') {
   const user = await createTestUser({ balanceVnd: 50_000_000 });

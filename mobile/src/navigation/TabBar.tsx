@@ -11,7 +11,7 @@ import { StyleSheet, useWindowDimensions, View, type ViewStyle } from 'react-nat
 import AppText from '../components/common/AppText';
 import Icon from '../components/common/Icon';
 import Touchable from '../components/common/Touchable';
-import { colors, spacing } from '../theme';
+import { colors, MAX_TAB_LABEL_SCALE, spacing } from '../theme';
 import type { TabRoutes } from './types';
 
 const TAB_ICONS: Record<keyof TabRoutes, LucideIcon> = {
@@ -22,8 +22,7 @@ const TAB_ICONS: Record<keyof TabRoutes, LucideIcon> = {
   Account: Wallet,
 };
 
-/** Five labels share 320 points on the smallest phone. */
-const MAX_LABEL_SCALE = 1.1;
+
 
 export default function TabBar({
   state,
@@ -62,7 +61,7 @@ export default function TabBar({
             style={[styles.tab, width > height ? styles.landscapeTab : styles.portraitTab]}
           >
             <Icon glyph={TAB_ICONS[name]} size={22} tone={tone} />
-            <AppText variant="micro" tone={tone} maxFontSizeMultiplier={MAX_LABEL_SCALE}>
+            <AppText variant="micro" tone={tone} maxFontSizeMultiplier={MAX_TAB_LABEL_SCALE}>
               {t(`tabs.${name}`)}
             </AppText>
           </Touchable>

@@ -10,8 +10,7 @@ export const fonts = {
 
 export type FontWeight = keyof typeof fonts;
 
-/** The system's text size is followed up to this factor. */
-export const MAX_FONT_SCALE = 1.3;
+
 
 export const textStyles = StyleSheet.create({
   display: { fontFamily: fonts.semibold, fontSize: 28, lineHeight: 36 },
