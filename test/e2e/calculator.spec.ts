@@ -18,7 +18,7 @@ test('the calculator values a yen contract at each leverage view', async ({ page
   );
   await signIn(page, await createTestUser());
   await page.getByRole('tab', { name: 'Account' }).tap();
-  await page.getByRole('button', { name: 'Margin Calculator' }).tap();
+  await page.getByRole('button', { name: 'Margin calculator' }).tap();
   await getButton(page, 'Choose a contract').tap();
   await selectContract(page, contract.symbol);
 
@@ -39,7 +39,7 @@ test('the calculator sizes by risk and fills in the ticket', async ({ page }) =>
   await signIn(page, await createTestUser({ balanceVnd: 100_000_000 }));
   await openContract(page, contract.symbol);
   await expect(page.getByTestId('last-price')).toHaveText('187.00');
-  await getButton(page, 'Margin Calculator').tap();
+  await getButton(page, 'Margin calculator').tap();
 
   await page.getByRole('tab', { name: 'By risk' }).tap();
   await getField(page, 'The most I can lose').fill('5 triệu');

@@ -82,6 +82,6 @@ test('a start with no server shows the saved prices, and the calculator works of
   await expect(getStaleBanner(page)).toBeVisible();
   await watchedRow.getByRole('button', { name: contract.symbol }).tap();
   await expect(getButton(page, 'Buy')).toBeDisabled();
-  await getButton(page, 'Margin Calculator').tap();
+  await getButton(page, 'Margin calculator').tap();
   await expect(page.getByTestId('notional')).toHaveText('374,000,000 ₫');
 });

@@ -23,7 +23,7 @@ const AXE_LOCALE = 'en';
 
 /** Opens each stop of `tour` and inspects it on both phones. A problem fails the test at its end. */
 export async function runTour(page, tour: Tour, locale) {
-  const takeConsoleProblems = recordConsoleProblems(page);
+  const takeConsoleProblems = recordConsoleProblems(page, tour.expectedError);
   await simulateLargeText(page);
   const driver = createDriver(page, locale);
   const fixture = await tour.prepare(page, locale);
@@ -56,7 +56,7 @@ async function waitForStop({ page, getText }, { sheet, landmark }: Stop) {
   }
   const matches = surface.getByText(text).or(surface.getByLabel(text));
   await expect(matches.filter({ visible: true }).first()).toBeVisible();
-  await expect(surface.getByRole('progressbar')).toHaveCount(0);
+  if (landmark !== 'loading') {await expect(surface.getByRole('progressbar')).toHaveCount(0);}
   await waitForLayout(page);
 }
 
@@ -69,11 +69,12 @@ async function inspectOnPhone({ page, getText }, { name, action }, phone, locale
   await resizePage(page, phone);
   await saveScreenshot(page, `${name} ${locale} ${phone.width}.png`);
   const measurements = await measurePage(page);
-  const hasForeignText = findTranslationProblems(measurements, locale).length > 0;
+  // Reading the content takes three queries, so it is skipped when no text is suspect.
+const hasForeignText = findTranslationProblems(measurements, locale).length > 0;
   const problems = [
     ...findLayoutProblems(measurements),
     ...findColourProblems(measurements),
-    ...(hasForeignText ? findTranslationProblems(measurements, locale, await listContentTexts()) : []),
+    ...(hasForeignText ? findTranslationProblems(measurements, locale, await listContentTexts(locale)) : []),
     ...(await findKeyboardProblems(page, phone, action && getText(action))),
   ];
   return problems.map(problem => `${phone.width}×${phone.height} ${problem}`);

@@ -30,5 +30,7 @@ export type Stop = {
 export type Tour = {
   name: string;
   prepare: (page: Page, locale: Locale) => Promise<unknown>;
-  stops: Stop[];
+  /** Matches the console errors of the failures that the tour injects. */
+expectedError?: RegExp;
+stops: Stop[];
 };

@@ -1,8 +1,8 @@
-import { type Contract, getMarkPrice, SIDES } from '@phusa/core';
+import { type Contract, getMarkPrice } from '@phusa/core';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useFormatters } from '../../i18n/useFormatters';
 import type { TicketParams } from '../../navigation/types';
 import { useLiveData } from '../../store/liveData';
@@ -10,12 +10,14 @@ import { useRiskSettings } from '../../store/market';
 import { spacing } from '../../theme';
 import Button from '../common/Button';
 import Card from '../common/Card';
-import ChipGroup from '../common/ChipGroup';
 import ListRow from '../common/ListRow';
+import TermLabel from '../common/TermLabel';
 import UnderlineTabs from '../common/UnderlineTabs';
+import { useContractSizeText } from '../contract/useContractSizeText';
 import { useUnitFormatter } from '../contract/useUnitFormatter';
 import PriceField from '../ticket/PriceField';
 import QuantityField from '../ticket/QuantityField';
+import SideSwitch from '../ticket/SideSwitch';
 import type { NumericFieldProps } from '../ticket/StepperField';
 import AmountField from '../transfers/AmountField';
 import { calculateResults, type CalculatorValues, SIZING_MODES } from './calculation';
@@ -34,9 +36,10 @@ export default function CalculatorForm({
   onChangeContract,
   onOpenTicket,
 }: Props): ReactElement {
-  const { t } = useTranslation(['calculator', 'common']);
+  const { t } = useTranslation('calculator');
   const { formatContractName, formatPrice } = useFormatters();
   const formatUnit = useUnitFormatter();
+const contractSize = useContractSizeText(contract);
   const { warningRatio } = useRiskSettings();
   // The price starts at the market and then stays as typed, so this does not subscribe to ticks.
   const markPrice = getMarkPrice(useLiveData().quoteStore.quotes.get(contract.symbol));
@@ -78,15 +81,9 @@ export default function CalculatorForm({
           value={values.mode}
           onChange={mode => setValue('mode', mode)}
         />
-        <ChipGroup
-          label={t('side')}
-          options={SIDES.map(value => ({ value, label: t(`common:sides.${value}`) }))}
-          value={values.side}
-          onChange={side => setValue('side', side)}
-          isStretched
-        />
+        <SideSwitch value={values.side} onChange={side => setValue('side', side)} />
         {values.mode === 'lots' ? (
-          <QuantityField {...bindField('qty')} />
+          <View style={styles.quantity}><QuantityField {...bindField('qty')} /><TermLabel term="lot" label={t('lotSize', { size: contractSize })} /></View>
         ) : (
           <AmountField {...bindField('maxLoss')} />
         )}
@@ -119,4 +116,6 @@ export default function CalculatorForm({
 const styles = StyleSheet.create({
   contract: { paddingVertical: spacing.xs },
   fields: { paddingTop: 0 },
+// The term's tap target already provides the gap below it.
+quantity: { marginBottom: -spacing.md },
 });

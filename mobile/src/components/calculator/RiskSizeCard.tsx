@@ -20,7 +20,7 @@ export default function RiskSizeCard({ riskSize }: Props): ReactElement {
   return (
     <Card title={t('title')} gap="xs">
       <FactRow
-        label={t('qty')}
+        term="lot" label={t('qty')}
         value={formatNumber(riskSize && riskSize.qty)}
         tone="gold"
         testID="sized-qty"

@@ -31,6 +31,9 @@ const TIMEFRAME_TABS = TIMEFRAMES.map(value => ({ value, label: value }));
 /** A narrower landscape toolbar leaves the last price to the tag on the axis. */
 const MIN_WIDTH_FOR_PRICE = 660;
 
+/** In a narrower header, a large symbol and a large price would overlap. */
+const MIN_WIDTH_FOR_LARGE_TEXT = 375;
+
 export default function ChartHeader({
   contract,
   timeframe,
@@ -43,6 +46,7 @@ export default function ChartHeader({
   const { formatContractName } = useFormatters();
   const { width } = useWindowDimensions();
   const status = useMarketStatus(contract);
+const isLarge = !isLandscape && width >= MIN_WIDTH_FOR_LARGE_TEXT;
   const contractButton = (
     <Touchable
       aria-label={t('changeContract', { symbol: contract.symbol })}
@@ -50,7 +54,7 @@ export default function ChartHeader({
       style={isLandscape ? null : styles.fill}
     >
       <Row gap="xs">
-        <AppText variant={isLandscape ? 'section' : 'title'}>{contract.symbol}</AppText>
+        <AppText variant={isLarge ? 'title' : 'section'}>{contract.symbol}</AppText>
         <Icon glyph={ChevronDown} />
       </Row>
       {isLandscape ? null : (
@@ -96,7 +100,7 @@ export default function ChartHeader({
     <>
       <Row style={styles.summary}>
         {contractButton}
-        <LastPrice contract={contract} isLarge align="right" />
+        <LastPrice contract={contract} isLarge={isLarge} align="right" />
       </Row>
       <Row style={styles.toolbar}>{tools}</Row>
     </>

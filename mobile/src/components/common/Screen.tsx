@@ -2,7 +2,7 @@ import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { type ReactElement, type ReactNode, useContext } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { type Edge, SafeAreaView } from 'react-native-safe-area-context';
-import { colors, spacing } from '../../theme';
+import { colors, MIN_TAP_SIZE, spacing } from '../../theme';
 import ConnectionNotice from './ConnectionNotice';
 
 type Props = {
@@ -10,6 +10,8 @@ type Props = {
   children: ReactNode;
   /** Stays in view above the keyboard and the home indicator. */
   footer?: ReactNode;
+/** For a footer with a scrolling part. It then leaves room for one field of the content. */
+isFooterShrinkable?: boolean;
   /** False for a screen that brings its own list or fills the space. It then gets no padding. */
   isScrollable?: boolean;
   /** Whether the screen shows live prices, and so must say when they are delayed. */
@@ -23,7 +25,8 @@ export default function Screen({
   header,
   children,
   footer,
-  isScrollable = true,
+  isFooterShrinkable = false,
+isScrollable = true,
   hasPrices = false,
 }: Props): ReactElement {
   const isTab = useContext(BottomTabBarHeightContext) !== undefined;
@@ -33,13 +36,13 @@ export default function Screen({
         {header}
         <ConnectionNotice hasPrices={hasPrices} />
         {isScrollable ? (
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          <ScrollView keyboardShouldPersistTaps="handled" style={isFooterShrinkable ? styles.reservedContent : null} contentContainerStyle={styles.content}>
             {children}
           </ScrollView>
         ) : (
           <View style={styles.fill}>{children}</View>
         )}
-        {footer ? <View style={styles.footer}>{footer}</View> : null}
+        {footer ? <View style={[styles.footer, isFooterShrinkable ? styles.shrinkable : null]}>{footer}</View> : null}
       </SafeAreaView>
     </KeyboardAvoidingView>
   );
@@ -55,8 +58,10 @@ const styles = StyleSheet.create({
     paddingTop: spacing.xs,
     paddingBottom: spacing.xl,
   },
-  footer: {
-    gap: spacing.sm,
+  reservedContent: { flex: 1, minHeight: MIN_TAP_SIZE + spacing.lg },
+shrinkable: { flexShrink: 1 },
+footer: {
+ gap: spacing.sm,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
     borderTopWidth: 1,

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect, useEffectEvent, useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { colors, radii, spacing } from '../../theme';
 import AppText from './AppText';
@@ -18,8 +18,27 @@ export default function UnderlineTabs<Value extends string>({
   onChange,
   isSpread,
 }: Props<Value>): ReactElement {
+  const scroller = useRef<ScrollView>(null);
+  const scrollerWidth = useRef(0);
+  const tabCenters = useRef(new Map<Value | null, number>());
+
+  function centerSelectedTab(): void {
+    const center = tabCenters.current.get(value);
+    if (center !== undefined && scrollerWidth.current > 0) {
+      scroller.current?.scrollTo({ x: Math.max(0, center - scrollerWidth.current / 2) });
+    }
+  }
+
+  const onValueChange = useEffectEvent(centerSelectedTab);
+  useEffect(() => onValueChange(), [value]);
+
   return (
     <ScrollView
+      ref={scroller}
+      onLayout={({ nativeEvent: { layout } }) => {
+        scrollerWidth.current = layout.width;
+        centerSelectedTab();
+      }}
       horizontal
       keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}
@@ -35,6 +54,10 @@ export default function UnderlineTabs<Value extends string>({
               role="tab"
               aria-selected={isSelected}
               onPress={() => onChange(tab.value)}
+onLayout={({ nativeEvent: { layout } }) => {
+ tabCenters.current.set(tab.value, layout.x + layout.width / 2);
+ if (isSelected) { centerSelectedTab(); }
+}}
               style={[styles.tab, isSpread ? styles.spread : null]}
             >
               <AppText variant="label" weight="semibold" tone={isSelected ? 'gold' : 'secondary'}>

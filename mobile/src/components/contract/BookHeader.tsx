@@ -10,7 +10,7 @@ type Props = { priceLabel: string };
 export default function BookHeader({ priceLabel }: Props): ReactElement {
   const { t } = useTranslation('contract');
   return (
-    <Row isSpread style={styles.header}>
+    <Row isSpread isWrapping gap="xs" style={styles.header}>
       <AppText variant="micro" tone="faint">
         {priceLabel}
       </AppText>

@@ -14,17 +14,18 @@ type Props = {
   side: 'bids' | 'asks';
   /** Puts the best price at the bottom. */
   isReversed?: boolean;
-  levelCount?: number;
   onPressPrice?: (price: Ticks) => void;
 };
 
-/** One side of the order book. It always has `levelCount` rows, so nothing moves as levels come and go. */
+const LEVEL_COUNT = 5;
+
+/** One side of the order book. It always has five rows, so nothing moves as levels come and go. */
 export default function BookSide({
   contract,
   book,
   side,
   isReversed,
-  levelCount = 5,
+  
   onPressPrice,
 }: Props): ReactElement {
   const { t } = useTranslation('contract');
@@ -43,7 +44,7 @@ export default function BookSide({
         <AppText variant="label" tone={level ? tone : 'faint'}>
           {price}
         </AppText>
-        <AppText variant="caption" tone="secondary">
+        <AppText variant="caption" tone="secondary" style={styles.quantity}>
           {formatNumber(level?.qty ?? null)}
         </AppText>
       </>
@@ -72,7 +73,7 @@ export default function BookSide({
     );
   }
 
-  const rows = Array.from({ length: levelCount }, (_, index) =>
+  const rows = Array.from({ length: LEVEL_COUNT }, (_, index) =>
     renderLevel(book?.[side][index], index),
   );
   return <View>{isReversed ? rows.reverse() : rows}</View>;
@@ -81,11 +82,13 @@ export default function BookSide({
 const styles = StyleSheet.create({
   level: {
     flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: spacing.xs,
+    flexWrap: 'wrap',
+alignContent: 'center',
+alignItems: 'center',
+columnGap: spacing.xs,
     paddingHorizontal: spacing.xs,
   },
-  compact: { minHeight: 28 },
+  quantity: { marginLeft: 'auto' },
+compact: { minHeight: 28 },
   bar: { position: 'absolute', top: 2, right: 0, bottom: 2, borderRadius: 2 },
 });

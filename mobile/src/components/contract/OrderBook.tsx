@@ -10,24 +10,23 @@ import LastPrice from './LastPrice';
 
 type Props = {
   contract: Contract;
-  /** Levels a side, at most five. */
-  levelCount?: number;
   onPressPrice?: (price: Ticks) => void;
 };
 
 /** The live book as one narrow column: asks, the last trade, then bids. */
-function OrderBook({ contract, levelCount, onPressPrice }: Props): ReactElement {
+function OrderBook({ contract,  onPressPrice }: Props): ReactElement {
   const { t } = useTranslation('contract');
   const book = useQuoteDetail(contract.symbol).data;
-  const sideProps = { contract, book, levelCount, onPressPrice };
+  const sideProps = { contract, book,  onPressPrice };
   return (
     <View>
-      <BookHeader priceLabel={t('book.price')} />
+      <BookHeader priceLabel={t('book.asks')} />
       <BookSide side="asks" isReversed {...sideProps} />
       <View style={styles.band}>
         <LastPrice contract={contract} align="center" />
       </View>
-      <BookSide side="bids" {...sideProps} />
+      <BookHeader priceLabel={t('book.bids')} />
+<BookSide side="bids" {...sideProps} />
     </View>
   );
 }

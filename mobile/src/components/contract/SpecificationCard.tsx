@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../i18n/useFormatters';
 import Card from '../common/Card';
 import FactRow from '../common/FactRow';
+import { useContractSizeText } from './useContractSizeText';
 import { useUnitFormatter } from './useUnitFormatter';
 
 type Props = { contract: Contract };
@@ -12,7 +13,8 @@ export default function SpecificationCard({ contract }: Props): ReactElement {
   const { t } = useTranslation('contract', { keyPrefix: 'specification' });
   const { formatDate, formatNumber, formatPrice, formatVnd } = useFormatters();
   const formatUnit = useUnitFormatter();
-  const { contractSize, currency, exchangeRate } = contract;
+  const contractSize = useContractSizeText(contract);
+const { currency, exchangeRate } = contract;
   const formatExactNumber = (value: number): string =>
     formatNumber(value, { decimals: getPriceDecimals(value) });
   return (
@@ -21,7 +23,7 @@ export default function SpecificationCard({ contract }: Props): ReactElement {
       <FactRow
         label={t('contractSize')}
         term="lot"
-        value={`${formatExactNumber(contractSize)} ${formatUnit(contract.sizeUnit, contractSize)}`}
+        value={contractSize}
       />
       <FactRow
         label={t('tickSize')}

@@ -7,6 +7,7 @@ import type { Watchlist } from '../../api/watchlist';
 import { colors, radii, spacing } from '../../theme';
 import AppText from '../common/AppText';
 import Row from '../common/Row';
+import TermLabel from '../common/TermLabel';
 import MarketRow from './MarketRow';
 import type { MarketSection } from './marketSections';
 
@@ -24,13 +25,14 @@ type ListItem = { key: string } & (
 
 export default function MarketList({ sections, watchlist, onSelect }: Props): ReactElement {
   const { watchedContracts, canToggleWatched, toggleWatched } = watchlist;
+const firstFilledSection = sections.find(section => section.contracts.length > 0);
 
   function renderItem({ item }: { item: ListItem }): ReactElement {
     switch (item.kind) {
       case 'header':
         return (
           <SectionHeader
-            id={item.section.id}
+            id={item.section.id} explainsMargin={item.section === firstFilledSection}
             isEmpty={watchedContracts !== undefined && item.section.contracts.length === 0}
           />
         );
@@ -64,11 +66,11 @@ export default function MarketList({ sections, watchlist, onSelect }: Props): Re
 }
 
 function SectionHeader({
-  id,
-  isEmpty,
-}: {
+  id, isEmpty, explainsMargin }: {
+
   id: MarketSection['id'];
   isEmpty: boolean;
+explainsMargin: boolean;
 }): ReactElement {
   const { t } = useTranslation('markets');
   return (
@@ -76,7 +78,8 @@ function SectionHeader({
       <AppText role="heading" weight="semibold">
         {t(`sections.${id}`)}
       </AppText>
-      <AppText variant={isEmpty ? 'caption' : 'micro'} tone={isEmpty ? 'secondary' : 'faint'}>
+      {explainsMargin ? <View style={styles.term}><TermLabel term="margin" /></View> : null}
+<AppText variant={isEmpty ? 'caption' : 'micro'} tone={isEmpty ? 'secondary' : 'faint'}>
         {t(isEmpty ? 'watchlistHint' : 'columns')}
       </AppText>
     </Row>
@@ -111,7 +114,9 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: radii.card,
     borderTopRightRadius: radii.card,
   },
-  empty: { paddingBottom: spacing.xs },
+  // The tap target overlaps the header's padding, so that every header has the same height.
+term: { marginLeft: 'auto', marginVertical: -spacing.md },
+empty: { paddingBottom: spacing.xs },
   footer: {
     height: radii.card,
     marginBottom: spacing.md,

@@ -22,7 +22,7 @@ export default function MacroStrip(): ReactElement | null {
       aria-label={t('macro.label')}
       tabIndex={0}
       showsHorizontalScrollIndicator={false}
-      contentContainerStyle={styles.strip}
+      style={styles.scroller} contentContainerStyle={styles.strip}
     >
       {seriesList.map(series => (
         <MacroCard key={series.seriesId} series={series} />
@@ -61,6 +61,8 @@ function MacroCard({ series }: { series: MacroSeries }): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  strip: { gap: spacing.sm },
+  // The cards scroll through the page gutter to the edge of the screen.
+scroller: { marginHorizontal: -spacing.lg },
+strip: { gap: spacing.sm, paddingHorizontal: spacing.lg },
   card: { minWidth: 116, gap: 2 },
 });

@@ -29,7 +29,7 @@ type Props = {
   onPlaced: (segment: TradeSegment) => void;
 };
 
-const BOOK_LEVEL_COUNT = 4;
+
 
 const TYPE_TERMS: Record<OrderType, GlossaryTerm> = {
   Market: 'marketOrder',
@@ -64,8 +64,7 @@ export default function OrderTicket({
 
   return (
     <FormProvider {...form}>
-      <Screen
-        hasPrices
+      <Screen hasPrices isFooterShrinkable
         header={
           <ScreenHeader
             title={contract.symbol}
@@ -90,7 +89,7 @@ export default function OrderTicket({
             <Card style={styles.book}>
               <OrderBook
                 contract={contract}
-                levelCount={BOOK_LEVEL_COUNT}
+                
                 onPressPrice={ticket.applyBookPrice}
               />
             </Card>

@@ -20,12 +20,7 @@ export default function TicketFacts({ ticket }: Props): ReactElement {
   });
   return (
     <Card style={styles.card}>
-      <FactRow
-        testID="required-margin"
-        term="margin"
-        label={t('requiredMargin')}
-        value={formatVnd(margin?.requiredMarginVnd ?? null)}
-      />
+      
       <FactRow testID="order-fee" label={t('fee')} value={formatVnd(margin?.feeVnd ?? null)} />
       {terms && margin && wouldFillAtOnce(terms, quote) ? (
         <FactRow label={t('spreadCost')} value={formatVnd(margin.spreadLossVnd)} />
@@ -46,8 +41,7 @@ export default function TicketFacts({ ticket }: Props): ReactElement {
       {margin?.isExit && !ticket.refusal ? (
         <ExitPnlRow terms={terms} position={position} contract={contract} quote={quote} />
       ) : null}
-      <FactRow term="lot" label={t('marginPerLot')} value={formatVnd(contract.initialMarginVnd)} />
-      <FactRow term="tick" label={t('tickValue')} value={formatVnd(contract.tickValueVnd)} />
+      
     </Card>
   );
 }

@@ -1,16 +1,14 @@
-import { TIMES_IN_FORCE, valueAccount } from '@phusa/core';
+import { TIMES_IN_FORCE } from '@phusa/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { useFormatters } from '../../i18n/useFormatters';
 import ChipGroup from '../common/ChipGroup';
-import Figure from '../trade/Figure';
 import LevelField from './LevelField';
 import MarketPriceBox from './MarketPriceBox';
 import { LEVEL_FIELDS } from './orderValues';
 import QuantityField from './QuantityField';
 import SideSwitch from './SideSwitch';
 import SizeChips from './SizeChips';
+import TicketFigures from './TicketFigures';
 import type { Ticket } from './useTicket';
 
 type Props = { ticket: Ticket };
@@ -19,9 +17,7 @@ type Props = { ticket: Ticket };
 /** The column beside the book. */
 export default function TicketFields({ ticket }: Props): ReactElement {
   const { t } = useTranslation(['ticket', 'common']);
-  const { formatVnd } = useFormatters();
   const { contract, values, maxQty } = ticket;
-  const { freeMarginVnd } = valueAccount(ticket.context.account, ticket.context.market);
   const levelField = LEVEL_FIELDS[values.type];
   return (
     <>
@@ -52,12 +48,10 @@ export default function TicketFields({ ticket }: Props): ReactElement {
           onChange={timeInForce => ticket.form.setValue('timeInForce', timeInForce)}
         />
       ) : null}
-      <View style={styles.bottom}><Figure label={t('freeMargin')} value={formatVnd(freeMarginVnd)} /></View>
+      <TicketFigures ticket={ticket} />
       
     </>
   );
 }
 
-const styles = StyleSheet.create({
-  bottom: { marginTop: 'auto' },
-});
+

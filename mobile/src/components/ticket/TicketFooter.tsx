@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+import { spacing } from '../../theme';
 import Button from '../common/Button';
 import ErrorNotice from '../common/ErrorNotice';
 import Notice from '../common/Notice';
@@ -13,22 +15,23 @@ import type { Ticket } from './useTicket';
 
 type Props = { ticket: Ticket; submission: OrderSubmission };
 
-/** Stays in view, so that Confirm is never tapped without its sentence and warnings on screen. */
+/** Keeps the order's sentence and warnings above Confirm. They scroll if the keyboard leaves too little room. */
 export default function TicketFooter({ ticket, submission }: Props): ReactElement {
   const { t } = useTranslation(['ticket', 'common']);
   const { input, refusal, values } = ticket;
   const connectionError = useConnectionError(values.type);
   return (
     <>
-      {submission.earlierOrders.map(entry => <UnconfirmedOrderNotice key={entry.id} entry={entry} />)}
+      <ScrollView keyboardShouldPersistTaps="handled" alwaysBounceVertical={false} persistentScrollbar contentContainerStyle={styles.messages}>
+{submission.earlierOrders.map(entry => <UnconfirmedOrderNotice key={entry.id} entry={entry} />)}
       {connectionError ? (
         <Notice tone="caution" message={connectionError} />
       ) : (
         <PreviewMessage ticket={ticket} isSending={submission.isBusy} />
       )}
       {refusal ? null : <ErrorNotice error={submission.refusal} />}
-      <Button
-        kind={values.side === 'Buy' ? 'buy' : 'sell'}
+      </ScrollView>
+<Button kind={values.side === 'Buy' ? 'buy' : 'sell'}
         label={t('confirm', { side: t(`common:sides.${values.side}`) })}
         isDisabled={!input || refusal !== null || connectionError !== null}
         isBusy={submission.isBusy}
@@ -66,3 +69,7 @@ function PreviewMessage({
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  messages: { gap: spacing.sm },
+});

@@ -1,7 +1,13 @@
+import Info from 'lucide-react-native/icons/info';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import type { GlossaryTerm } from '../../i18n/messages/glossary';
 import type { TextVariant, Tone } from '../../theme';
 import AppText from '../common/AppText';
+import Icon from '../common/Icon';
+import Row from '../common/Row';
+import TermButton from '../common/TermButton';
 
 type Props = {
   label: string;
@@ -9,6 +15,8 @@ type Props = {
   tone?: Tone;
   variant?: TextVariant;
   align?: 'right';
+  /** Makes the figure open the explanation of this term. */
+  term?: GlossaryTerm;
   testID?: string;
 };
 
@@ -18,20 +26,35 @@ export default function Figure({
   value,
   variant = 'label',
   align,
+  term,
   ...valueProps
 }: Props): ReactElement {
-  return (
-    <View accessible style={styles.figure}>
-      <AppText variant="micro" tone="secondary" align={align}>
-        {label}
-      </AppText>
+  const { t } = useTranslation('glossary');
+  const content = (
+    <>
+      <Row gap="xs" style={align ? styles.rightAligned : null}>
+        <AppText variant="micro" tone="secondary" align={align} style={styles.shrinking}>
+          {label}
+        </AppText>
+        {term ? <Icon glyph={Info} size={13} tone="faint" /> : null}
+      </Row>
       <AppText variant={variant} weight="semibold" align={align} {...valueProps}>
         {value}
       </AppText>
+    </>
+  );
+  return term ? (
+    <TermButton term={term} accessibilityHint={t('explain', { term: label })} style={styles.shrinking}>
+      {content}
+    </TermButton>
+  ) : (
+    <View accessible style={styles.shrinking}>
+      {content}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  figure: { flexShrink: 1 },
+  shrinking: { flexShrink: 1 },
+  rightAligned: { justifyContent: 'flex-end' },
 });

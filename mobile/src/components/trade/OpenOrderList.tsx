@@ -43,7 +43,7 @@ export default function OpenOrderList(): ReactElement {
   );
 
   const toolbar = (
-    <Row isSpread style={styles.toolbar}>
+    <Row isSpread >
       <AppText variant="caption" tone="secondary" style={styles.hint}>
         {t('order.swipeHint')}
       </AppText>
@@ -105,7 +105,7 @@ function compareOrders(first: Order, second: Order): number {
 }
 
 const styles = StyleSheet.create({
-  toolbar: { marginBottom: -spacing.sm },
+  
   hint: { flex: 1, paddingVertical: spacing.xs },
   failure: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
 });

@@ -94,9 +94,9 @@ export const vi: typeof en = {
     limit: 'Biểu đồ hiện tối đa {{limit}} đường. Hãy bỏ một đường để thêm đường khác.',
   },
   lines: {
-    long: 'Long {{qty}}',
-    short: 'Short {{qty}}',
-    alert: 'Cảnh báo',
+    long: 'Vị thế mua {{qty}}',
+short: 'Vị thế bán {{qty}}',
+alert: 'Cảnh báo',
   },
   amend: {
     title: 'Sửa lệnh {{symbol}}',

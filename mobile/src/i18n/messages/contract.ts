@@ -19,10 +19,9 @@ export const en = {
   previousSettlement: 'Prev. settlement',
   deliveryMonth: 'Delivery month',
   monthOption: 'Delivery {{month}}',
-  tools: { chart: 'Chart', calculator: 'Margin Calculator', alerts: 'Price Alerts' },
+  tools: { chart: 'Chart', calculator: 'Margin calculator', alerts: 'Price alerts' },
   book: {
     title: 'Market depth',
-    price: 'Price',
     lots: 'Lots',
     bids: 'Bid',
     asks: 'Ask',
@@ -96,7 +95,7 @@ export const vi: typeof en = {
   notFound: {
     title: 'Không tìm thấy hợp đồng',
     hint: 'Không có hợp đồng nào mang mã {{symbol}}.',
-    action: 'Xem Thị trường',
+    action: 'Xem thị trường',
   },
   statuses: {
     Open: 'Đang giao dịch',
@@ -116,7 +115,6 @@ export const vi: typeof en = {
   tools: { chart: 'Biểu đồ', calculator: 'Tính ký quỹ', alerts: 'Cảnh báo giá' },
   book: {
     title: 'Độ sâu thị trường',
-    price: 'Giá',
     lots: 'Lot',
     bids: 'Chào mua',
     asks: 'Chào bán',
@@ -151,12 +149,12 @@ export const vi: typeof en = {
   weekdays: { Sun: 'CN', Mon: 'T2', Tue: 'T3', Wed: 'T4', Thu: 'T5', Fri: 'T6', Sat: 'T7' },
   expiry: {
     title: 'Đáo hạn',
-    longCloseBy: 'Hạn đóng vị thế mua',
-    shortCloseBy: 'Hạn đóng vị thế bán',
+    longCloseBy: 'Hạn tất toán vị thế mua',
+    shortCloseBy: 'Hạn tất toán vị thế bán',
     lastTradingDay: 'Ngày giao dịch cuối',
     daysLeft: 'Còn {{days}} ngày',
     hoursLeft: 'Còn {{hours}} giờ {{minutes}} phút',
-    passed: 'Đã qua hạn đóng vị thế',
+    passed: 'Đã qua hạn tất toán',
     warning: 'Vị thế còn mở khi đến hạn sẽ được tự động đóng.',
     nextMonth: 'Xem {{month}}',
   },

@@ -175,7 +175,7 @@ export const vi: typeof en = {
     ended: 'Lệnh này đã kết thúc. Bạn có thể xem lại trong Lịch sử.',
     notAmendable: 'Chỉ sửa được lệnh đang chờ khớp và chưa kích hoạt.',
     awaitsEntry: 'Lệnh này có hiệu lực khi lệnh gốc khớp. Muốn đổi giá, hãy sửa lệnh gốc.',
-    realisedPnl: 'Lãi/lỗ thực tế',
+    realisedPnl: 'Lãi/lỗ đã chốt',
     fee: 'Phí {{feeVnd, vnd}}',
   },
   cancelAll: {
@@ -226,7 +226,7 @@ marginCallReached: 'Đã chạm',
       'Áp dụng cho toàn bộ vị thế và thay các mức đang đặt. Một lệnh khớp thì lệnh kia tự hủy. Xóa trống ô giá để bỏ lệnh đó.',
   },
   marginCall: {
-    title: 'Yêu cầu bổ sung ký quỹ',
+    title: 'Gọi ký quỹ',
     message:
       'Hãy nộp thêm {{shortfallVnd, vnd}} hoặc đóng bớt vị thế. Tỷ lệ ký quỹ đang là {{ratio}}; dưới {{liquidationRatio}}, hệ thống sẽ tự đóng bớt.',
     deposit: 'Nộp tiền',

@@ -69,7 +69,7 @@ export default function ArticleScreen({
         {article.title}
       </AppText>
       <Row isWrapping>
-        <AppText variant="label" tone="gold">
+        <AppText variant="label">
           {article.authorRole}
         </AppText>
         <AppText variant="caption" tone="secondary">

@@ -2,7 +2,7 @@ import type { CalendarEntry } from '@phusa/core';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { calendarStream } from '../../api/news';
 import AppText from '../../components/common/AppText';
 import Card from '../../components/common/Card';
@@ -11,7 +11,6 @@ import PendingState from '../../components/common/PendingState';
 import Row from '../../components/common/Row';
 import Screen from '../../components/common/Screen';
 import ScreenHeader from '../../components/common/ScreenHeader';
-import Tag from '../../components/common/Tag';
 import { useFormatters } from '../../i18n/useFormatters';
 import type { RootScreenProps } from '../../navigation/types';
 import { useStream } from '../../store/useStream';
@@ -48,14 +47,14 @@ export default function CalendarScreen({ navigation }: RootScreenProps<'Calendar
       {[...entriesByDay].map(([day, entries]) => (
         <Card key={day} title={day} gap="md">
           {entries.map(entry => (
-            <Row key={entry.id} accessible gap="md">
-              <AppText variant="price" tone="gold">
+            <Row key={entry.id} accessible gap="md" style={styles.entry}>
+              <AppText variant="price">
                 {formatTime(entry.scheduledAt)}
               </AppText>
-              <AppText style={styles.title}>
+              <View style={styles.report}><AppText weight="medium">
                 {locale === 'vi' ? entry.titleVi : entry.title}
               </AppText>
-              <Tag label={entry.publisher} />
+              <AppText variant="caption" tone="secondary">{entry.publisher}</AppText></View>
             </Row>
           ))}
         </Card>
@@ -65,5 +64,6 @@ export default function CalendarScreen({ navigation }: RootScreenProps<'Calendar
 }
 
 const styles = StyleSheet.create({
-  title: { flex: 1 },
+  entry: { alignItems: 'flex-start' },
+report: { flex: 1 },
 });

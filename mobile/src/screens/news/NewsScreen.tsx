@@ -80,5 +80,5 @@ export default function NewsScreen({ navigation }: TabScreenProps<'News'>): Reac
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.lg, paddingBottom: spacing.xl },
-  listHeader: { gap: spacing.xs, paddingBottom: spacing.xs },
+  listHeader: { gap: spacing.sm, paddingVertical: spacing.xs },
 });

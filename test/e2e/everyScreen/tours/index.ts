@@ -1,7 +1,7 @@
 import { accountTour } from './account';
-import { emptyTour } from './empty';
 import { marketsTour } from './markets';
 import { onboardingTour } from './onboarding';
+import { statesTour } from './states';
 import { tradingTour } from './trading';
 
-export const TOURS = [onboardingTour, marketsTour, tradingTour, accountTour, emptyTour];
+export const TOURS = [onboardingTour, marketsTour, tradingTour, accountTour, statesTour];

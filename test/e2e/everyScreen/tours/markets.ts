@@ -1,8 +1,11 @@
 import { randomUUID } from 'node:crypto';
+import { getNews } from '@phusa/backend/news/collections';
 import { DAY_MS } from '@phusa/core';
+import { getContext } from '../../../support/stack';
 import { buildRecommendation, publishArticle } from '../../support/articles';
 import { selectContract } from '../../support/markets';
 import { signIn } from '../../support/signIn';
+import { getButton } from '../../support/ticket';
 import type { Tour } from '../types';
 import { createLargeAccount } from './largeAccount';
 
@@ -32,7 +35,7 @@ export const marketsTour: Tour = {
       landmark: 'news:related.title',
     },
     {
-      sheet: 'TermLabel',
+      sheet: 'TermButton',
       open: ({ tapRow }) => tapRow('contract:specification.initialMargin'),
       landmark: 'glossary:terms.margin.text',
     },
@@ -76,9 +79,11 @@ export const marketsTour: Tour = {
       landmark: 'news:recommendation.openTicket',
     },
     {
-      screen: 'Article',
-      state: 'withdrawn',
-      open: (_driver, { article }) => article.withdraw(),
+screen: 'ContractDetail', state: 'not found',
+async open({ page }, { article }) { await getNews(getContext().db).doc(article.id).update({ symbols: ['NONEZ99'] }); await getButton(page, 'NONEZ99').tap(); },
+landmark: 'contract:notFound.title' },
+{
+screen: 'Article', state: 'withdrawn', async open({ goBack }, { article }) { await goBack(); await article.withdraw(); },
       landmark: 'news:article.unavailable.title',
     },
     {

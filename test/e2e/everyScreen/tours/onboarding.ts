@@ -13,7 +13,8 @@ export const onboardingTour: Tour = {
     await setDeviceSetting(page, 'biometrics', 'success');
     return { phone: createPhoneNumber(), pageMessages: PAGE_MESSAGES[locale] };
   },
-  stops: [
+  expectedError: /Secure storage is unavailable/,
+stops: [
     { screen: 'Welcome', landmark: 'auth:welcome.title', action: 'auth:welcome.signIn' },
     {
       screen: 'Register',

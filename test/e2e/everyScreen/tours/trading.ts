@@ -1,8 +1,8 @@
+import { drainGateway, setMarket } from '../../../support/market';
 import { buildWave, storeHistory } from '../../support/chart';
 import { selectContract } from '../../support/markets';
 import { signIn } from '../../support/signIn';
 import { dragFingers, getCenter } from '../../support/touch';
-import { setMarket } from '../../../support/market';
 import type { Tour } from '../types';
 import { createLargeAccount } from './largeAccount';
 
@@ -135,7 +135,8 @@ export const tradingTour: Tour = {
       state: 'margin call',
       async open(_driver, { user, contract }) {
         await user.call('cancelAllOrders', {});
-        await setMarket(contract, { bid: 180.6, ask: 180.65, last: 180.6 });
+await drainGateway();
+await setMarket(contract, { bid: 180.6, ask: 180.65, last: 180.6 });
       },
       landmark: 'trade:position.marginCallReached',
     },

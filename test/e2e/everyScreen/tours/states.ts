@@ -3,16 +3,22 @@ import { signIn } from '../../support/signIn';
 import { FULL_NAME } from '../contentTexts';
 import type { Tour } from '../types';
 
-export const emptyTour: Tour = {
-  name: 'empty and offline states',
+export const statesTour: Tour = {
+  name: 'loading, empty, error and offline states',
   async prepare(page, locale) {
+    let resumeListeners;
+    const resumption = new Promise(resolve => (resumeListeners = resolve));
+    await page.route(/Firestore\/Listen/, route => resumption.then(() => route.continue()));
     await signIn(page, await createTestUser({ locale, fullName: FULL_NAME }));
+    return { resumeListeners };
   },
+  expectedError: /net::ERR_(FAILED|INTERNET_DISCONNECTED)|Could not reach Cloud Firestore/,
   stops: [
+    { screen: 'Markets', state: 'loading', landmark: 'loading' },
     {
       screen: 'Markets',
       state: 'no match',
-      open: ({ fillField }) => fillField('markets:search', 'qqqq'),
+      async open({ fillField }, { resumeListeners }) { resumeListeners(); await fillField('markets:search', 'qqqq'); },
       landmark: 'markets:empty.search.title',
     },
     {
@@ -37,7 +43,11 @@ export const emptyTour: Tour = {
       landmark: 'transfers:history.emptyHint',
     },
     {
-      sheet: 'CloseAccountScreen',
+screen: 'Statement', state: 'failed to load',
+async open({ page, goBack, tapButton }) { await page.route(/getStatement/, route => route.abort()); await goBack(); await tapButton('account:actions.Statement'); },
+landmark: 'loadFailed.title' },
+{
+sheet: 'CloseAccountScreen',
       async open({ goBack, tapButton }) {
         await goBack();
         await tapButton('account:routes.Security');
