@@ -29,3 +29,8 @@ body,
   display: flex;
   flex-direction: column;
 }
+
+/* A multiline input grows with its text on a phone. */
+textarea {
+  field-sizing: content;
+}

@@ -15,6 +15,6 @@ export async function listContentTexts(locale) {
     ...BANKS.flatMap(bank => Object.values(bank)),
     ...contracts.docs.map(contract => contract.get(locale === 'vi' ? 'nameVi' : 'name')),
 ...news.docs.flatMap(item => [item.get('title'), item.get('authorRole')]),
-    ...calendar.docs.map(entry => entry.get('publisher')),
+    ...calendar.docs.flatMap(entry => [entry.get(locale === 'vi' ? 'titleVi' : 'title'), entry.get('publisher')]),
   ];
 }

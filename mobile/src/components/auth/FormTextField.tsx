@@ -1,13 +1,20 @@
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
+import { spacing } from '../../theme';
 import TextField, { type TextFieldProps } from '../common/TextField';
 import { useFieldErrorMessage } from './useFieldErrorMessage';
 
-type Props = TextFieldProps & { name: string };
+type Props = TextFieldProps & {
+  name: string;
+  /** Shows a long value on several lines. The return key still submits. */
+  isWrapping?: boolean;
+};
 
 /** A text field bound to the field `name` of the enclosing `FormProvider`. */
-export default function FormTextField({ name, ...fieldProps }: Props): ReactElement {
+export default function FormTextField({ name, isWrapping, ...fieldProps }: Props): ReactElement {
   const { field, fieldState } = useController({ name });
+const wrappingProps = { multiline: true, submitBehavior: 'blurAndSubmit', style: styles.wrapping } as const;
   return (
     <TextField
       ref={field.ref}
@@ -16,7 +23,11 @@ export default function FormTextField({ name, ...fieldProps }: Props): ReactElem
       onBlur={field.onBlur}
       error={useFieldErrorMessage(fieldState.error)}
       autoCorrect={false}
-      {...fieldProps}
-    />
+      {...(isWrapping ? wrappingProps : null)}
+{...fieldProps} />
   );
 }
+
+const styles = StyleSheet.create({
+  wrapping: { paddingTop: spacing.md, paddingBottom: spacing.md },
+});

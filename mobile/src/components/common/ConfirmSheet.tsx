@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import AppText from './AppText';
-import Button, { type ButtonKind } from './Button';
+import Button from './Button';
 import ErrorNotice from './ErrorNotice';
 import Sheet from './Sheet';
 
@@ -8,7 +8,6 @@ type Props = {
   title: string;
   message: string;
   confirmLabel: string;
-  confirmKind?: ButtonKind;
   onConfirm: () => void;
   onClose: () => void;
   isBusy?: boolean;
@@ -20,7 +19,6 @@ export default function ConfirmSheet({
   title,
   message,
   confirmLabel,
-  confirmKind,
   onConfirm,
   onClose,
   isBusy,
@@ -30,7 +28,7 @@ export default function ConfirmSheet({
   const footer = (
     <>
       <ErrorNotice error={error} />
-      <Button label={confirmLabel} kind={confirmKind} isBusy={isBusy} onPress={onConfirm} />
+      <Button label={confirmLabel} kind="danger" isBusy={isBusy} onPress={onConfirm} />
     </>
   );
   return (

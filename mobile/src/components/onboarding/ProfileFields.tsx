@@ -20,7 +20,7 @@ export default function ProfileFields(): ReactElement {
   return (
     <>
       <FormTextField
-        name="fullName"
+        name="fullName" isWrapping submitBehavior="submit"
         label={t('profile.fullName')}
         hint={t('profile.fullNameHint')}
         autoCapitalize="words"

@@ -226,7 +226,7 @@ export const vi: typeof en = {
     retake: 'Chụp lại ảnh',
   },
   bank: {
-    intro: 'Bạn sẽ nạp và rút tiền qua tài khoản này. Tài khoản phải đứng tên bạn.',
+    intro: 'Bạn sẽ nộp và rút tiền qua tài khoản này. Tài khoản phải đứng tên bạn.',
     bank: 'Ngân hàng',
     choose: 'Chọn ngân hàng',
     search: 'Tìm ngân hàng',

@@ -113,7 +113,7 @@ export const vi: typeof en = {
     keptTitle: 'Dữ liệu phải lưu giữ',
     kept: {
       client:
-        'Họ tên, số điện thoại, hồ sơ định danh, thông tin tài khoản ngân hàng cùng lịch sử lệnh và nạp rút tiền, trong thời hạn pháp luật quy định.',
+        'Họ tên, số điện thoại, hồ sơ định danh, thông tin tài khoản ngân hàng cùng lịch sử lệnh và nộp rút tiền, trong thời hạn pháp luật quy định.',
       applicant:
         'Thời điểm bạn đồng ý điều khoản, được xét duyệt và đóng tài khoản, không kèm thông tin liên hệ hay giấy tờ.',
     },

@@ -32,17 +32,22 @@ stops: [
       landmark: 'onboarding:acceptsRisk.title',
     },
     {
-      screen: 'Otp',
-      async open({ page, fillField, tapButton }, { phone }) {
+      screen: 'Register',
+state: 'filled in',
+async open({ page, fillField }, { phone }) {
         await fillField('auth:phone.label', phone);
         await fillField('onboarding:profile.fullName', FULL_NAME);
         await fillField('onboarding:profile.email', 'applicant@example.com');
         for (const consent of await page.getByRole('checkbox').all()) {
           await consent.tap();
         }
-        await tapButton('continue');
-      },
-      landmark: 'auth:otp.warning',
+},
+landmark: 'onboarding:profile.fullNameHint',
+},
+{
+screen: 'Otp',
+open: ({ tapButton }) => tapButton('continue'),
+landmark: 'auth:otp.warning',
       action: 'auth:otp.verify',
     },
     {
