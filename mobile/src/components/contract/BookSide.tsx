@@ -25,7 +25,7 @@ export default function BookSide({
   book,
   side,
   isReversed,
-  
+
   onPressPrice,
 }: Props): ReactElement {
   const { t } = useTranslation('contract');
@@ -83,12 +83,13 @@ const styles = StyleSheet.create({
   level: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-alignContent: 'center',
-alignItems: 'center',
-columnGap: spacing.xs,
+    alignContent: 'center',
+    alignItems: 'center',
+    justifyContent: 'flex-start',
+    columnGap: spacing.xs,
     paddingHorizontal: spacing.xs,
   },
   quantity: { marginLeft: 'auto' },
-compact: { minHeight: 28 },
+  compact: { minHeight: 28 },
   bar: { position: 'absolute', top: 2, right: 0, bottom: 2, borderRadius: 2 },
 });

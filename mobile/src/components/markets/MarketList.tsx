@@ -25,14 +25,15 @@ type ListItem = { key: string } & (
 
 export default function MarketList({ sections, watchlist, onSelect }: Props): ReactElement {
   const { watchedContracts, canToggleWatched, toggleWatched } = watchlist;
-const firstFilledSection = sections.find(section => section.contracts.length > 0);
+  const firstFilledSection = sections.find(section => section.contracts.length > 0);
 
   function renderItem({ item }: { item: ListItem }): ReactElement {
     switch (item.kind) {
       case 'header':
         return (
           <SectionHeader
-            id={item.section.id} explainsMargin={item.section === firstFilledSection}
+            id={item.section.id}
+            explainsMargin={item.section === firstFilledSection}
             isEmpty={watchedContracts !== undefined && item.section.contracts.length === 0}
           />
         );
@@ -66,20 +67,35 @@ const firstFilledSection = sections.find(section => section.contracts.length > 0
 }
 
 function SectionHeader({
-  id, isEmpty, explainsMargin }: {
-
+  id,
+  isEmpty,
+  explainsMargin,
+}: {
   id: MarketSection['id'];
   isEmpty: boolean;
-explainsMargin: boolean;
+  explainsMargin: boolean;
 }): ReactElement {
   const { t } = useTranslation('markets');
   return (
-    <Row isSpread isWrapping style={[styles.card, styles.header, isEmpty ? styles.empty : null]}>
+    <Row
+      isSpread
+      isWrapping
+      style={[
+        styles.card,
+        styles.header,
+        isEmpty ? styles.empty : null,
+        explainsMargin ? styles.withTerm : null,
+      ]}
+    >
       <AppText role="heading" weight="semibold">
         {t(`sections.${id}`)}
       </AppText>
-      {explainsMargin ? <View style={styles.term}><TermLabel term="margin" /></View> : null}
-<AppText variant={isEmpty ? 'caption' : 'micro'} tone={isEmpty ? 'secondary' : 'faint'}>
+      {explainsMargin ? (
+        <View style={styles.term}>
+          <TermLabel term="margin" />
+        </View>
+      ) : null}
+      <AppText variant={isEmpty ? 'caption' : 'micro'} tone={isEmpty ? 'secondary' : 'faint'}>
         {t(isEmpty ? 'watchlistHint' : 'columns')}
       </AppText>
     </Row>
@@ -115,8 +131,9 @@ const styles = StyleSheet.create({
     borderTopRightRadius: radii.card,
   },
   // The tap target overlaps the header's padding, so that every header has the same height.
-term: { marginLeft: 'auto', marginVertical: -spacing.md },
-empty: { paddingBottom: spacing.xs },
+  term: { marginLeft: 'auto', marginVertical: -spacing.md },
+  withTerm: { justifyContent: 'flex-end' },
+  empty: { paddingBottom: spacing.xs },
   footer: {
     height: radii.card,
     marginBottom: spacing.md,
