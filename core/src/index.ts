@@ -4,6 +4,7 @@ export * from './api';
 export * from './candles';
 export * from './catalogue';
 export * from './contracts';
+export * from './dates';
 export * from './hours';
 export * from './identity';
 export * from './indicators';

@@ -1,13 +1,13 @@
 import {
   DAY_MS,
   type EpochMs,
+  getUtcDate,
   HOUR_MS,
   type IsoDate,
   type SessionState,
   type Timeframe,
   TIMEFRAME_MS,
 } from '@phusa/core';
-import { getUtcDate } from '../market/calendar';
 
 /** A period in which the market traded, generated as one candle of `timeframe`. */
 export type HistoryStep = { time: EpochMs; timeframe: Timeframe; tradingDay: IsoDate };

@@ -1,9 +1,5 @@
 import type { TradingCalendar } from '@phusa/backend/market/types';
-import type { EpochMs, IsoDate } from '@phusa/core';
-
-export function getUtcDate(time: EpochMs): IsoDate {
-  return new Date(time).toISOString().slice(0, 10);
-}
+import { getUtcDate } from '@phusa/core';
 
 const getAlwaysOpenState: TradingCalendar = (_contract, now) => ({
   isOpen: true,

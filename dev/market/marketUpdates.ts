@@ -2,6 +2,7 @@ import { randomInt } from 'node:crypto';
 import {
   type Contract,
   convertPriceToTicks,
+  DEPTH_LEVEL_COUNT,
   type DepthLevel,
   type Lots,
   type Ticks,
@@ -17,7 +18,6 @@ export type MarketStep = {
 };
 
 const DEFAULT_LEVEL_SIZE = 1000;
-const LEVEL_COUNT = 5;
 
 /** Returns a book of one level a side. */
 export function convertMarketStep(
@@ -48,7 +48,7 @@ export function convertMarketStep(
 export function createRandomUpdate(price: Ticks): MarketUpdate {
   const bestBid = price - randomInt(2);
   const createSide = (bestPrice: Ticks, direction: number): DepthLevel[] =>
-    Array.from({ length: LEVEL_COUNT }, (_, index) => ({
+    Array.from({ length: DEPTH_LEVEL_COUNT }, (_, index) => ({
       price: bestPrice + direction * index,
       qty: randomInt(4, 16) * (index + 1) + randomInt(5),
     }));

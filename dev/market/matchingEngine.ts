@@ -6,7 +6,7 @@ import type {
   ExchangePosition,
   ExchangeReport,
 } from '@phusa/backend/exchange/types';
-import type { IsoDate, Lots, Ticks } from '@phusa/core';
+import { getSideSign, type IsoDate, type Lots, type Ticks } from '@phusa/core';
 import type { SimulatedMarket, SimulatedOrder } from './types';
 
 export type OrderEntry = Pick<
@@ -75,7 +75,7 @@ export function createMatchingEngine(options: MatchingEngineOptions): MatchingEn
     }
   }
 
-  function findTradingObstacle(symbol: string): string | null {
+  function findMarketRejectReason(symbol: string): string | null {
     const { isHalted, isSessionOpen } = getMarket(symbol);
     if (isHalted) {
       return 'Trading is halted';
@@ -86,7 +86,7 @@ export function createMatchingEngine(options: MatchingEngineOptions): MatchingEn
   /** Returns the order that `request` takes over, or null after rejecting the request. */
   function acceptRequest(
     request: CancelRequest,
-    findObstacle: (order: SimulatedOrder) => string | null = () => null,
+    findRejectReason: (order: SimulatedOrder) => string | null = () => null,
   ): SimulatedOrder | null {
     const rejectRequest = (reason: string): null => {
       onReport({ ...getReportHeader(request), kind: 'RequestRejected', reason });
@@ -99,9 +99,9 @@ export function createMatchingEngine(options: MatchingEngineOptions): MatchingEn
     if (order.status !== 'Working' || order.clientOrderId !== request.originalClientOrderId) {
       return rejectRequest('Too late');
     }
-    const obstacle = findObstacle(order);
-    if (obstacle) {
-      return rejectRequest(obstacle);
+    const rejectReason = findRejectReason(order);
+    if (rejectReason) {
+      return rejectRequest(rejectReason);
     }
     order.clientOrderId = request.clientOrderId;
     order.knownIds.push(request.clientOrderId);
@@ -128,17 +128,17 @@ export function createMatchingEngine(options: MatchingEngineOptions): MatchingEn
         requestOrderStatus(request);
         return;
       }
-      const obstacle = findTradingObstacle(request.symbol);
+      const rejectReason = findMarketRejectReason(request.symbol);
       const order: SimulatedOrder = {
         ...request,
-        status: obstacle ? 'Rejected' : 'Working',
+        status: rejectReason ? 'Rejected' : 'Working',
         filledQty: 0,
         knownIds: [request.clientOrderId],
       };
       orders.push(order);
       ordersById.set(order.clientOrderId, order);
-      if (obstacle) {
-        onReport({ ...getReportHeader(order), kind: 'Rejected', reason: obstacle });
+      if (rejectReason) {
+        onReport({ ...getReportHeader(order), kind: 'Rejected', reason: rejectReason });
         return;
       }
       reportState('Accepted', order);
@@ -151,7 +151,7 @@ export function createMatchingEngine(options: MatchingEngineOptions): MatchingEn
     replaceOrder(request) {
       const { qty, price, timeInForce } = request;
       const order = acceptRequest(request, ({ filledQty, symbol }) =>
-        qty > filledQty ? findTradingObstacle(symbol) : 'The quantity is already filled',
+        qty > filledQty ? findMarketRejectReason(symbol) : 'The quantity is already filled',
       );
       if (order) {
         Object.assign(order, { qty, price, timeInForce });
@@ -168,7 +168,7 @@ export function createMatchingEngine(options: MatchingEngineOptions): MatchingEn
     },
     requestOrderStatus,
     matchRestingOrders(symbol) {
-      if (!findTradingObstacle(symbol)) {
+      if (!findMarketRejectReason(symbol)) {
         for (const order of listWorkingOrders(symbol).sort(comparePricePriority)) {
           matchOrder(order, order.price);
         }
@@ -198,17 +198,15 @@ function getOrderState({ status, qty, price, filledQty }: SimulatedOrder): Excha
   return { status, qty, price, filledQty };
 }
 
-function getDirection({ side }: SimulatedOrder): number {
-  return side === 'Buy' ? 1 : -1;
-}
-
 function isCrossed(order: SimulatedOrder, levelPrice: Ticks): boolean {
-  return order.price === null || getDirection(order) * (order.price - levelPrice) >= 0;
+  return order.price === null || getSideSign(order.side) * (order.price - levelPrice) >= 0;
 }
 
 /** Sorts the highest buys and the lowest sells first. */
 function comparePricePriority(first: SimulatedOrder, second: SimulatedOrder): number {
-  return getDirection(second) * (second.price ?? 0) - getDirection(first) * (first.price ?? 0);
+  return (
+    getSideSign(second.side) * (second.price ?? 0) - getSideSign(first.side) * (first.price ?? 0)
+  );
 }
 
 function sumPositions(orders: SimulatedOrder[]): ExchangePosition[] {
@@ -216,7 +214,7 @@ function sumPositions(orders: SimulatedOrder[]): ExchangePosition[] {
   for (const order of orders) {
     const { accountId, symbol } = order;
     const key = `${accountId} ${symbol}`;
-    const netQty = (positions.get(key)?.netQty ?? 0) + getDirection(order) * order.filledQty;
+    const netQty = (positions.get(key)?.netQty ?? 0) + getSideSign(order.side) * order.filledQty;
     positions.set(key, { accountId, symbol, netQty });
   }
   return [...positions.values()].filter(position => position.netQty !== 0);

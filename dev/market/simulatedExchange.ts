@@ -6,7 +6,8 @@ import type {
   ExchangeReport,
 } from '@phusa/backend/exchange/types';
 import type { TradingCalendar } from '@phusa/backend/market/types';
-import { createSimulatedCalendar, getUtcDate } from './calendar';
+import { getUtcDate } from '@phusa/core';
+import { createSimulatedCalendar } from './calendar';
 import { createMarketControls, type MarketControls } from './marketControls';
 import { createMarketData } from './marketData';
 import { createMatchingEngine, type MatchingEngine } from './matchingEngine';

@@ -2,7 +2,7 @@ import { writeBankLink } from '@phusa/backend/bankLinks/bankAccounts';
 import type { FunctionsContext } from '@phusa/backend/context';
 import { formatHolderName, type User } from '@phusa/core';
 
-export const SAMPLE_BANK_ACCOUNT = { bankCode: '970436', accountNumber: '0011000000001' };
+const SAMPLE_BANK_ACCOUNT = { bankCode: '970436', accountNumber: '0011000000001' };
 
 /** Gives `user` a verified bank link, as onboarding would. */
 export async function linkSampleBank(context: FunctionsContext, user: User): Promise<void> {

@@ -5,9 +5,9 @@ import type {
   Firestore,
   WriteBatch,
 } from 'firebase-admin/firestore';
+import { createKeyedQueue } from '../common/keyedQueue';
 import { getAccounts } from '../store/collections';
 import { retryOnConflict } from '../store/retryOnConflict';
-import { createKeyedQueue } from './keyedQueue';
 import { commitAccount, decodeStoredAccount } from './storedAccount';
 
 export type AccountDecision<Result> = {

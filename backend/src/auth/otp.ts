@@ -9,10 +9,11 @@ import {
   Refusal,
 } from '@phusa/core';
 import { Timestamp } from 'firebase-admin/firestore';
+import { isSameHash } from '../common/hashes';
 import type { FunctionsContext } from '../context';
 import { defineCollection } from '../store/defineCollection';
 import { retryOnConflict } from '../store/retryOnConflict';
-import { createKeyedHash, isSameHash } from './keyedHash';
+import { createKeyedHash } from './keyedHash';
 import { enforceRateLimit } from './rateLimit';
 
 export type OtpSubject = {

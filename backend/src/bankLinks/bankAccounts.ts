@@ -11,6 +11,7 @@ import { createKeyedHash } from '../auth/keyedHash';
 import type { FunctionsContext } from '../context';
 import { getBankLinks } from '../store/collections';
 import { defineCollection } from '../store/defineCollection';
+import { readRequiredDocument } from '../store/readRequiredDocument';
 
 const LINK_ID_LENGTH = 32;
 
@@ -19,11 +20,9 @@ const getBankAccounts = defineCollection<BankAccount & { userId: string }>('bank
 
 /** Returns a link's full account details. They outlive the link, for withdrawals that name it. */
 export async function readBankAccount(db: Firestore, bankLinkId: string): Promise<BankAccount> {
-  const stored = (await getBankAccounts(db).doc(bankLinkId).get()).data();
-  if (!stored) {
-    throw new Refusal('NotFound');
-  }
-  const { bankCode, accountNumber, holderName } = stored;
+  const { bankCode, accountNumber, holderName } = await readRequiredDocument(
+    getBankAccounts(db).doc(bankLinkId),
+  );
   return { bankCode, accountNumber, holderName };
 }
 

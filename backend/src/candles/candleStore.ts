@@ -11,6 +11,8 @@ import {
   type Timeframe,
 } from '@phusa/core';
 import { type Firestore, Timestamp } from 'firebase-admin/firestore';
+import { getOrCreate } from '../common/getOrCreate';
+import { splitIntoSlices } from '../common/splitIntoSlices';
 import { defineCollection } from '../store/defineCollection';
 
 export type CandleRecord = { symbol: string; timeframe: Timeframe; candle: Candle };
@@ -35,9 +37,8 @@ export const getCandleChunks = defineCollection<StoredChunk>('candles');
  * candle never replaces a later one. Calls for the same symbol must not overlap.
  */
 export async function storeCandles(db: Firestore, records: CandleRecord[]): Promise<void> {
-  const updates = groupByChunk(records);
-  for (let start = 0; start < updates.length; start += MAX_CHUNKS_PER_COMMIT) {
-    await commitUpdates(db, updates.slice(start, start + MAX_CHUNKS_PER_COMMIT));
+  for (const updates of splitIntoSlices(groupByChunk(records), MAX_CHUNKS_PER_COMMIT)) {
+    await commitUpdates(db, updates);
   }
 }
 
@@ -58,10 +59,7 @@ function groupByChunk(records: CandleRecord[]): ChunkUpdate[] {
   const updatesById = new Map<string, ChunkUpdate>();
   for (const { symbol, timeframe, candle } of records) {
     const key = getChunkKey(symbol, timeframe, candle.t);
-    const chunkId = getChunkId(key);
-    const update = updatesById.get(chunkId) ?? { key, candles: [] };
-    update.candles.push(candle);
-    updatesById.set(chunkId, update);
+    getOrCreate(updatesById, getChunkId(key), () => ({ key, candles: [] })).candles.push(candle);
   }
   return [...updatesById.values()];
 }

@@ -1,4 +1,5 @@
 import 'reflect-metadata';
+import { DEPTH_LEVEL_COUNT } from '@phusa/core';
 import { MsgType, type MsgView } from 'jspurefix';
 import type { Logger } from 'pino';
 import type { Clock } from '../context';
@@ -6,7 +7,7 @@ import type { Instrument, MarketEvent } from '../exchange/types';
 import { openConnection } from './connection';
 import { type FieldReader, readText } from './fields';
 import { readGroup } from './groups';
-import { BOOK_DEPTH, createMarketState, ENTRY_TYPES, type MarketState } from './marketState';
+import { createMarketState, ENTRY_TYPES, type MarketState } from './marketState';
 import type { FixSessionSettings } from './sessionConfig';
 
 export type MarketDataSession = {
@@ -55,7 +56,7 @@ export function openMarketDataSession(options: MarketDataSessionOptions): Market
       body: {
         MDReqID: symbol,
         SubscriptionRequestType,
-        MarketDepth: BOOK_DEPTH,
+        MarketDepth: DEPTH_LEVEL_COUNT,
         MDUpdateType: 1, // Incremental refresh
         AggregatedBook: true,
         MDReqGrp: {

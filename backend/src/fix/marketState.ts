@@ -1,8 +1,12 @@
-import type { DepthLevel, EpochMs, Lots, Ticks } from '@phusa/core';
+import {
+  DEPTH_LEVEL_COUNT,
+  type DepthLevel,
+  type EpochMs,
+  type Lots,
+  type Ticks,
+} from '@phusa/core';
 import type { Instrument, MarketEvent } from '../exchange/types';
 import { type FieldReader, readLots, readText, readTicks } from './fields';
-
-export const BOOK_DEPTH = 5;
 
 /** MDEntryType codes. */
 export const ENTRY_TYPES = { Bid: '0', Ask: '1', Trade: '2', Settlement: '6', High: '7', Low: '8' };
@@ -103,7 +107,7 @@ function trimToDepth(
   const sortedLevels = Array.from(levels, ([price, qty]) => ({ price, qty })).sort(
     (first, second) => comparePrices(first.price, second.price),
   );
-  for (const { price } of sortedLevels.splice(BOOK_DEPTH)) {
+  for (const { price } of sortedLevels.splice(DEPTH_LEVEL_COUNT)) {
     levels.delete(price);
   }
   return sortedLevels;

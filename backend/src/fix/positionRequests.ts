@@ -1,6 +1,6 @@
 import 'reflect-metadata';
 import { randomUUID } from 'node:crypto';
-import { SECOND_MS } from '@phusa/core';
+import { getUtcDate, SECOND_MS } from '@phusa/core';
 import { MsgType, type MsgView } from 'jspurefix';
 import type { ExchangePosition } from '../exchange/types';
 import { type OutgoingMessage, readLots, readText } from './fields';
@@ -66,7 +66,7 @@ function encodeRequest(requestId: string, memberId: string): OutgoingMessage {
       Parties: { NoPartyIDs: [clearingFirm] },
       Account: memberId,
       AccountType: 1, // Customer side of the books
-      ClearingBusinessDate: now.toISOString().slice(0, 10).replaceAll('-', ''),
+      ClearingBusinessDate: getUtcDate(now.getTime()).replaceAll('-', ''),
       TransactTime: now,
     },
   };

@@ -1,4 +1,5 @@
 import {
+  DEPTH_LEVEL_COUNT,
   type DepthLevel,
   getChangePct,
   type IsoDate,
@@ -30,8 +31,6 @@ export type ContractMarket = {
 
 /** What was last published about a contract, if anything. */
 export type SavedMarket = { quote?: Quote; detail?: QuoteDetail };
-
-const DEPTH_LEVEL_COUNT = 5;
 
 /** Starts from the saved prices, which count as stale until the exchange sends a book. */
 export function createContractMarket(

@@ -124,11 +124,6 @@ export function createMarketState(
       }
     },
 
-    getDepth(symbol) {
-      const market = markets.get(symbol);
-      return { bids: market?.bids ?? [], asks: market?.asks ?? [] };
-    },
-
     getSessionState: symbol => markets.get(symbol)?.session,
 
     listDetails: () =>

@@ -7,6 +7,7 @@ import {
   type QuoteDetail,
   splitBoardRows,
 } from '@phusa/core';
+import { splitIntoSlices } from '../common/splitIntoSlices';
 import type { BackendContext } from '../context';
 import type { SavedMarket } from './contractMarket';
 import { getBoardRef, getQuoteDetails } from './readMarket';
@@ -49,13 +50,11 @@ export async function loadQuoteDocuments({ db, clock }: BackendContext): Promise
     },
 
     async writeDetails(details) {
-      const changedDetails = details.filter(hasChanged);
-      for (let start = 0; start < changedDetails.length; start += MAX_BATCH_SIZE) {
-        const chunk = changedDetails.slice(start, start + MAX_BATCH_SIZE);
+      for (const slice of splitIntoSlices(details.filter(hasChanged), MAX_BATCH_SIZE)) {
         const batch = db.batch();
-        chunk.forEach(detail => batch.set(getQuoteDetails(db).doc(detail.symbol), detail));
+        slice.forEach(detail => batch.set(getQuoteDetails(db).doc(detail.symbol), detail));
         await batch.commit();
-        chunk.forEach(detail => storedDetails.set(detail.symbol, detail));
+        slice.forEach(detail => storedDetails.set(detail.symbol, detail));
       }
     },
   };

@@ -1,4 +1,4 @@
-import type { Contract, DepthLevel, EpochMs, MarketSnapshot, SessionState } from '@phusa/core';
+import type { Contract, EpochMs, MarketSnapshot, SessionState } from '@phusa/core';
 import type { BackendContext } from '../context';
 import type { ExchangeClient, MarketEvent } from '../exchange/types';
 
@@ -19,7 +19,6 @@ export type MarketFeed = MarketSnapshot & {
   applyEvent: (event: MarketEvent) => void;
   /** While disconnected every quote is stale. */
   setConnected: (isConnected: boolean) => void;
-  getDepth: (symbol: string) => { bids: DepthLevel[]; asks: DepthLevel[] };
   getSessionState: (symbol: string) => SessionState | undefined;
   /** Evaluates the calendar, then writes the board, changed details and closed candles. */
   publish: () => Promise<void>;

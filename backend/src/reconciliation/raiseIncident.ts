@@ -1,14 +1,14 @@
-import { createHash } from 'node:crypto';
 import { type EpochMs, getVietnamDate, type Incident } from '@phusa/core';
 import { GrpcStatus } from 'firebase-admin/firestore';
+import { createHashId } from '../common/hashes';
 import type { BackendContext } from '../context';
 import { getIncidents } from '../store/collections';
+import { hasGrpcStatus } from '../store/hasGrpcStatus';
 
 export type Finding = Pick<Incident, 'kind' | 'userId' | 'symbol' | 'details'>;
 
 function createDailyId(finding: Finding, now: EpochMs): string {
-  const identity = JSON.stringify([getVietnamDate(now), finding]);
-  return createHash('sha256').update(identity).digest('hex').slice(0, 32);
+  return createHashId(JSON.stringify([getVietnamDate(now), finding]));
 }
 
 /** Stores an incident for operations, once per `id`: by default, once per finding and day. */
@@ -23,7 +23,7 @@ export async function raiseIncident(
       .create({ ...finding, id, isResolved: false, createdAt: clock.now() });
     logger.error({ incidentId: id, kind: finding.kind }, 'Incident raised');
   } catch (error) {
-    if ((error as { code?: unknown }).code !== GrpcStatus.ALREADY_EXISTS) {
+    if (!hasGrpcStatus(error, GrpcStatus.ALREADY_EXISTS)) {
       throw error;
     }
   }

@@ -15,3 +15,13 @@ export function writeAuditEntry(
   const entryRef = getAudit(db).doc();
   batch.create(entryRef, { ...entry, id: entryRef.id, createdAt: clock.now() });
 }
+
+/** Records that a staff member saw sensitive data. Reveal the data only after this resolves. */
+export async function auditViewing(
+  context: Pick<BackendContext, 'db' | 'clock'>,
+  viewing: Pick<AuditEntry, 'actorId' | 'action' | 'target'>,
+): Promise<void> {
+  const batch = context.db.batch();
+  writeAuditEntry(context, batch, { ...viewing, before: null, after: null });
+  await batch.commit();
+}

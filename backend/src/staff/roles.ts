@@ -1,4 +1,4 @@
-import { normalizePhone, Refusal, type Role, ROLES } from '@phusa/core';
+import { Refusal, requirePhone, type Role, ROLES } from '@phusa/core';
 import type { Firestore, Transaction } from 'firebase-admin/firestore';
 import type { BackendContext } from '../context';
 import { getStaff, getUsers } from '../store/collections';
@@ -17,10 +17,7 @@ export async function changeRole(
   { action, actorId, phone: typedPhone, role }: RoleChange,
 ): Promise<void> {
   const { db } = context;
-  const phone = normalizePhone(typedPhone);
-  if (!phone) {
-    throw new Refusal('InvalidPhone');
-  }
+  const phone = requirePhone(typedPhone);
   const [user] = (await getUsers(db).where('phone', '==', phone).limit(1).get()).docs;
   if (!user) {
     throw new Refusal('UnknownPhone');

@@ -1,15 +1,16 @@
 import { GrpcStatus } from 'firebase-admin/firestore';
 import pRetry from 'p-retry';
+import { hasGrpcStatus } from './hasGrpcStatus';
 
 /** A failed `lastUpdateTime` precondition, a `create` of an existing document, or contention. */
-const CONFLICT_CODES: unknown[] = [
+const CONFLICT_STATUSES = [
   GrpcStatus.FAILED_PRECONDITION,
   GrpcStatus.ALREADY_EXISTS,
   GrpcStatus.ABORTED,
 ];
 
 export function isWriteConflict(error: unknown): boolean {
-  return CONFLICT_CODES.includes((error as { code?: unknown }).code);
+  return CONFLICT_STATUSES.some(status => hasGrpcStatus(error, status));
 }
 
 /** Repeats a read-decide-commit `attempt`, with jittered backoff, while its commit loses a race. */

@@ -1,6 +1,7 @@
-import { createHmac, timingSafeEqual } from 'node:crypto';
+import { createHmac } from 'node:crypto';
 import { bankReferenceSchema, transferAmountSchema } from '@phusa/core';
 import { z } from 'zod';
+import { isSameHash } from '../common/hashes';
 
 export const SIGNATURE_HEADER = 'x-phusa-signature';
 export const MAX_BODY_BYTES = 256 * 1024;
@@ -14,7 +15,10 @@ const incomingRowSchema = z.object({
   memo: z.string().max(1000).nullish(),
   senderName: z.string().trim().max(200).nullish(),
   senderAccountNumber: z.string().trim().max(40).nullish(),
-  postedAt: z.iso.datetime({ offset: true, error: 'Expected a time with its UTC offset, such as 2027-01-07T22:32:01+07:00' }),
+  postedAt: z.iso.datetime({
+    offset: true,
+    error: 'Expected a time with its UTC offset, such as 2027-01-07T22:32:01+07:00',
+  }),
 });
 
 const outgoingRowSchema = z.object({ direction: z.literal('out'), reference: bankReferenceSchema });
@@ -36,7 +40,5 @@ export function signFeedBody(body: Buffer | string, secret: string): string {
 }
 
 export function isSignatureValid(signature: string, body: Buffer, secret: string): boolean {
-  const actual = Buffer.from(signature.toLowerCase());
-  const expected = Buffer.from(signFeedBody(body, secret));
-  return actual.length === expected.length && timingSafeEqual(actual, expected);
+  return isSameHash(signature.toLowerCase(), signFeedBody(body, secret));
 }

@@ -1,16 +1,13 @@
-import { type Account, isRefundedStatus, Refusal, type Transfer } from '@phusa/core';
+import { type Account, isRefundedStatus, type Transfer } from '@phusa/core';
 import type { Firestore, WriteBatch } from 'firebase-admin/firestore';
 import type { AccountDecision } from '../accounts/updateAccount';
 import type { BackendContext } from '../context';
+import { readRequiredDocument } from '../store/readRequiredDocument';
 import { getTransfers } from './collections';
 import { postTransfer } from './postTransfer';
 
-export async function readTransfer(db: Firestore, id: string): Promise<Transfer> {
-  const transfer = (await getTransfers(db).doc(id).get()).data();
-  if (!transfer) {
-    throw new Refusal('NotFound');
-  }
-  return transfer;
+export function readTransfer(db: Firestore, id: string): Promise<Transfer> {
+  return readRequiredDocument(getTransfers(db).doc(id));
 }
 
 /**

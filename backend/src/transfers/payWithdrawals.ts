@@ -2,7 +2,7 @@ import { canMoveTransfer, Refusal } from '@phusa/core';
 import { updateAccount } from '../accounts/updateAccount';
 import { readBankAccount } from '../bankLinks/bankAccounts';
 import type { Handler } from '../functions/types';
-import { writeAuditEntry } from '../staff/audit';
+import { auditViewing, writeAuditEntry } from '../staff/audit';
 import { getTransfers } from './collections';
 import { moveWithdrawal, readTransfer } from './moveWithdrawal';
 
@@ -44,14 +44,10 @@ export const revealPayoutAccount: Handler<'revealPayoutAccount'> = async (
   if (bankLinkId === null || status !== 'Processing' || processorId !== staff.id) {
     throw new Refusal('AlreadyHandled', { status });
   }
-  const batch = db.batch();
-  writeAuditEntry(context, batch, {
+  await auditViewing(context, {
     actorId: staff.id,
     action: 'revealPayoutAccount',
     target: getTransfers(db).doc(id).path,
-    before: null,
-    after: null,
   });
-  await batch.commit();
   return readBankAccount(db, bankLinkId);
 };

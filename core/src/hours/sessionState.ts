@@ -1,5 +1,6 @@
+import { getUtcDate } from '../dates';
 import type { EpochMs } from '../units';
-import { formatUtcDate, generateWindows } from './sessionWindows';
+import { generateWindows } from './sessionWindows';
 import type { SessionState, TradingHours } from './types';
 
 const cachedStates = new WeakMap<TradingHours, { computedAt: EpochMs; state: SessionState }>();
@@ -21,7 +22,7 @@ export function getSessionState(hours: TradingHours, now: EpochMs): SessionState
 function computeSessionState(hours: TradingHours, now: EpochMs): SessionState {
   const window = generateWindows(hours, now).next().value;
   if (!window) {
-    return { isOpen: false, changesAt: null, tradingDay: formatUtcDate(new Date(now)) };
+    return { isOpen: false, changesAt: null, tradingDay: getUtcDate(now) };
   }
   const isOpen = window.opensAt <= now;
   return {

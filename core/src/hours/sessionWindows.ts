@@ -1,5 +1,6 @@
 import { TZDateMini } from '@date-fns/tz';
 import { type TradingSession, WEEKDAYS } from '../contracts';
+import { getUtcDate } from '../dates';
 import { DAY_MS, type EpochMs, type IsoDate } from '../units';
 import type { SessionWindow, TradingHours } from './types';
 
@@ -38,10 +39,6 @@ export function* generateWindows(hours: TradingHours, now: EpochMs): Generator<D
   }
 }
 
-export function formatUtcDate(date: Date): IsoDate {
-  return date.toISOString().slice(0, 10);
-}
-
 /** Here and below, the UTC fields of a `Date` hold a calendar date at the exchange. */
 function resolveWindow({ open, close, tz }: TradingSession, openDate: Date): DatedWindow {
   const closeDate = close <= open ? getNextDay(openDate) : openDate;
@@ -49,7 +46,7 @@ function resolveWindow({ open, close, tz }: TradingSession, openDate: Date): Dat
   return {
     opensAt: resolveInstant(openDate, open, tz),
     closesAt: resolveInstant(closeDate, close, tz),
-    tradingDay: formatUtcDate(tradingDate),
+    tradingDay: getUtcDate(tradingDate.getTime()),
   };
 }
 

@@ -56,7 +56,7 @@ const kycDecisionSchema = z.object({ userId: documentIdSchema, submittedAt: z.nu
 
 const bankLinkReferenceSchema = z.object({ id: documentIdSchema });
 
-export const rejectionReasonSchema = z.string().trim().min(1).max(300);
+const rejectionReasonSchema = z.string().trim().min(1).max(300);
 
 export const identityCallables = {
   requestOtp: { access: 'public', request: otpRequestSchema, response: z.void() },

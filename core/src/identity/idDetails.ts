@@ -1,5 +1,4 @@
-import { isExists } from 'date-fns/isExists';
-import { getVietnamDate } from '../statements/period';
+import { createIsoDate, getVietnamDate } from '../dates';
 import type { EpochMs, IsoDate } from '../units';
 
 export type IdDetails = { idNumber: string; birthDate: IsoDate };
@@ -46,7 +45,5 @@ function parseBirthDate(text: string): IsoDate | null {
     return null;
   }
   const [, day, month, year] = match;
-  const isValid =
-    Number(year) >= EARLIEST_BIRTH_YEAR && isExists(Number(year), Number(month) - 1, Number(day));
-  return isValid ? `${year}-${month.padStart(2, '0')}-${day.padStart(2, '0')}` : null;
+  return Number(year) >= EARLIEST_BIRTH_YEAR ? createIsoDate(year, month, day) : null;
 }

@@ -1,5 +1,6 @@
 import { parsePhoneNumberFromString } from 'libphonenumber-js/min';
 import { z } from 'zod';
+import { Refusal } from '../api/refusal';
 
 const MOBILE_NUMBER_PATTERN = /^\+84([35789]\d{2})(\d{3})(\d{3})$/;
 
@@ -9,6 +10,15 @@ export function normalizePhone(text: string): string | null {
   const compactText = text.replace(/[\s().\u202a-\u202e-]/g, '');
   const parsed = parsePhoneNumberFromString(compactText, { defaultCountry: 'VN', extract: false });
   return parsed && MOBILE_NUMBER_PATTERN.test(parsed.number) ? parsed.number : null;
+}
+
+/** Like `normalizePhone`, but refuses anything else with `InvalidPhone`. */
+export function requirePhone(text: string): string {
+  const phone = normalizePhone(text);
+  if (!phone) {
+    throw new Refusal('InvalidPhone');
+  }
+  return phone;
 }
 
 /** Formats an E.164 mobile number as it is written in Vietnam: `0912 345 678`. */

@@ -21,7 +21,7 @@ export function getUnrealisedPnl(
 }
 
 /** Returns the largest position that the open orders of one side could produce. */
-export function getMarginedQty({ netQty, openBuyQty, openSellQty }: Exposure): Lots {
+function getMarginedQty({ netQty, openBuyQty, openSellQty }: Exposure): Lots {
   return Math.max(Math.abs(netQty + openBuyQty), Math.abs(netQty - openSellQty));
 }
 

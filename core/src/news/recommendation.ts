@@ -1,5 +1,6 @@
 import { Refusal } from '../api/refusal';
 import type { Contract } from '../contracts';
+import { getSideSign } from '../orders/sides';
 import { convertPriceToTicks } from '../prices';
 import type { Ticks } from '../units';
 import type { Recommendation } from './types';
@@ -23,7 +24,7 @@ export function createRecommendation(
     convertField('stop'),
     convertField('target'),
   ];
-  const direction = request.side === 'Buy' ? 1 : -1;
+  const direction = getSideSign(request.side);
   if ((entry - stop) * direction <= 0) {
     throw new Refusal('WrongSide', { field: 'stop' });
   }

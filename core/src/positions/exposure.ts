@@ -58,7 +58,7 @@ export function getClosableQty({ netQty }: Pick<Exposure, 'netQty'>, side: Side)
 }
 
 /** Returns the most lots with which a new plain order of `side` fits inside the opposite position. */
-export function getFittingQty(exposure: Exposure, side: Side): Lots {
+function getFittingQty(exposure: Exposure, side: Side): Lots {
   return Math.max(0, getClosableQty(exposure, side) - exposure[OPEN_QTY_FIELDS[side]]);
 }
 

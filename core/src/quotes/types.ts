@@ -27,12 +27,15 @@ export type Board = {
   rows: string;
 };
 
+/** Per side of a book. */
+export const DEPTH_LEVEL_COUNT = 5;
+
 export type DepthLevel = { price: Ticks; qty: Lots };
 
 /** `quotes/{symbol}`: listened to only while the contract is on screen. */
 export type QuoteDetail = {
   symbol: string;
-  /** Up to five levels a side, best first. */
+  /** Up to `DEPTH_LEVEL_COUNT` levels a side, best first. */
   bids: DepthLevel[];
   asks: DepthLevel[];
   high: Ticks | null;

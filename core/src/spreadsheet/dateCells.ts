@@ -1,4 +1,4 @@
-import { isExists } from 'date-fns/isExists';
+import { createIsoDate } from '../dates';
 import type { IsoDate } from '../units';
 import { inferConvention, type ParsedCell, type Readings, selectReading } from './readings';
 
@@ -56,10 +56,4 @@ function getDateReadings(cell: string): Readings<DateOrder, IsoDate> {
   const yearFirst = YEAR_FIRST_PATTERN.exec(text);
   const date = yearFirst && createIsoDate(yearFirst[1], yearFirst[2], yearFirst[3]);
   return { DayFirst: date, MonthFirst: date };
-}
-
-function createIsoDate(year: string, month: string, day: string): IsoDate | null {
-  return isExists(Number(year), Number(month) - 1, Number(day))
-    ? `${year}-${month.padStart(2, '0')}-${day.padStart(2, '0')}`
-    : null;
 }

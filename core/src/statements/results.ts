@@ -1,5 +1,5 @@
 import type { LedgerPosting } from '../accounts';
-import { getVietnamDate } from './period';
+import { getVietnamDate } from '../dates';
 import type { DailyResult, ResultsByDay, TradingResult } from './types';
 
 /** Sums the realised P/L and the fees of `entries` by day and symbol. Transfers are left out. */
@@ -24,7 +24,9 @@ export function listDailyResults(days: ResultsByDay): DailyResult[] {
 
 /** Returns the total of `symbols` over all `days`. */
 export function sumSymbolResults(days: ResultsByDay, symbols: string[]): TradingResult {
-  return sumResults(Object.values(days).flatMap(day => symbols.flatMap(symbol => day[symbol] ?? [])));
+  return sumResults(
+    Object.values(days).flatMap(day => symbols.flatMap(symbol => day[symbol] ?? [])),
+  );
 }
 
 function sumResults(results: TradingResult[]): TradingResult {

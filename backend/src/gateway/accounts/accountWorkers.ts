@@ -1,9 +1,9 @@
 import type { Account, Order } from '@phusa/core';
 import type { DocumentSnapshot } from 'firebase-admin/firestore';
 import { decodeStoredAccount } from '../../accounts/storedAccount';
+import { getOrCreate } from '../../common/getOrCreate';
 import { getAccounts } from '../../store/collections';
 import { listenToQuery } from '../../store/listenToQuery';
-import { getOrCreate } from '../getOrCreate';
 import { type AccountWorker, createAccountWorker, type WorkerDependencies } from './accountWorker';
 import { readActiveAccounts } from './loadAccounts';
 

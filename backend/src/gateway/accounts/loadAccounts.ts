@@ -1,9 +1,9 @@
 import { listOrderIdsWrittenSince, type Order } from '@phusa/core';
 import type { Firestore } from 'firebase-admin/firestore';
 import { decodeStoredAccount, type StoredAccount } from '../../accounts/storedAccount';
+import { getOrCreate } from '../../common/getOrCreate';
 import { decodeOrders, getOrderRef, queryOpenOrders } from '../../orders/orderStore';
 import { getAccounts } from '../../store/collections';
-import { getOrCreate } from '../getOrCreate';
 
 /**
  * Orders are always read after their account, so they are never older than it. If they are

@@ -6,8 +6,9 @@ import {
   type Ticks,
 } from '@phusa/core';
 import type { Firestore } from 'firebase-admin/firestore';
+import { getOrCreate } from '../../common/getOrCreate';
+import { splitIntoSlices } from '../../common/splitIntoSlices';
 import { getOrderRef } from '../../orders/orderStore';
-import { getOrCreate } from '../getOrCreate';
 import { ContractTriggers } from './contractTriggers';
 
 export type OrderTriggers = {
@@ -31,12 +32,9 @@ export function createOrderTriggers(db: Firestore, market: MarketSnapshot): Orde
 
   /** A trail holds no margin, so it is saved without a commit of its account. */
   async function writeTrails(orders: Order[]): Promise<void> {
-    for (let start = 0; start < orders.length; start += TRAILS_PER_BATCH) {
+    for (const slice of splitIntoSlices(orders, TRAILS_PER_BATCH)) {
       const batch = db.batch();
-      for (const { userId, id, trigger, trailPeak } of orders.slice(
-        start,
-        start + TRAILS_PER_BATCH,
-      )) {
+      for (const { userId, id, trigger, trailPeak } of slice) {
         batch.update(getOrderRef(db, userId, id), { trigger, trailPeak });
       }
       await batch.commit();

@@ -6,13 +6,14 @@ import {
   type Ticks,
 } from '@phusa/core';
 import { GrpcStatus, type QueryDocumentSnapshot } from 'firebase-admin/firestore';
+import { getOrCreate } from '../../common/getOrCreate';
 import type { BackendContext } from '../../context';
 import { writeInboxItem } from '../../notifications/inbox';
 import { getAlerts } from '../../store/collections';
+import { hasGrpcStatus } from '../../store/hasGrpcStatus';
 import { listenToQuery } from '../../store/listenToQuery';
 import { isWriteConflict } from '../../store/retryOnConflict';
 import type { BackgroundTasks } from '../backgroundTasks';
-import { getOrCreate } from '../getOrCreate';
 import { LevelIndex } from './levelIndex';
 
 export type PriceAlerts = {
@@ -72,8 +73,7 @@ export async function startPriceAlerts(
     try {
       await batch.commit();
     } catch (error) {
-      const isDeleted =
-        isWriteConflict(error) || (error as { code?: unknown }).code === GrpcStatus.NOT_FOUND;
+      const isDeleted = isWriteConflict(error) || hasGrpcStatus(error, GrpcStatus.NOT_FOUND);
       if (!isDeleted) {
         indexAlert(snapshot);
         throw error;

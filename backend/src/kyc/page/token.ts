@@ -1,5 +1,6 @@
 import { type EpochMs, getOnboardingStep, MINUTE_MS, Refusal, type User } from '@phusa/core';
-import { createKeyedHash, isSameHash } from '../../auth/keyedHash';
+import { createKeyedHash } from '../../auth/keyedHash';
+import { isSameHash } from '../../common/hashes';
 import type { FunctionsContext } from '../../context';
 import type { Handler } from '../../functions/types';
 import { getUsers } from '../../store/collections';
