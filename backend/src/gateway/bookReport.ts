@@ -6,7 +6,8 @@ import type { AccountWorker } from './accounts/accountWorker';
 import type { AccountWorkers } from './accounts/accountWorkers';
 
 /**
- * Applies `report` to its account. A fill that is neither ours nor booked becomes an incident.
+ * Applies `report` to its account, or raises an incident: for a fill that is neither ours nor
+ * booked, and for an accepted order that the exchange calls unknown.
  * Once `signal` is aborted, it may resolve without having done either.
  */
 export async function bookReport(
@@ -20,6 +21,9 @@ export async function bookReport(
     : null;
   if (report.kind !== 'Fill') {
     await worker?.applyReport(report);
+    if (worker && report.kind === 'UnknownOrder') {
+      await raiseIncidentIfAccepted(context, worker, report.clientOrderId);
+    }
     return;
   }
   if (await bookFill(context, worker, report)) {
@@ -48,4 +52,23 @@ async function bookFill(
   return (
     (await worker?.applyReport(report)) || (await getFills(db).doc(getFillId(report)).get()).exists
   );
+}
+
+/** The order stays open and keeps its margin, because it may have filled before the exchange lost it. */
+async function raiseIncidentIfAccepted(
+  context: BackendContext,
+  worker: AccountWorker,
+  clientOrderId: string,
+): Promise<void> {
+  const order = worker.cache
+    .listOpenOrders()
+    .find(
+      ({ exchangeOrder }) =>
+        exchangeOrder?.isAccepted && exchangeOrder.clientOrderId === clientOrderId,
+    );
+  if (order) {
+    const { userId, symbol, side, qty, price } = order;
+    const details = { clientOrderId, side, qty, price };
+    await raiseIncident(context, { kind: 'UnknownOrder', userId, symbol, details });
+  }
 }

@@ -1,4 +1,4 @@
-import { type ExchangeReport, SECOND_MS } from '@phusa/core';
+import { type ExchangeReport, isAwaitingExchange, isClaimedAs, SECOND_MS } from '@phusa/core';
 import pRetry from 'p-retry';
 import type { ExchangeListener } from '../exchange/types';
 import type { MarketFeed } from '../market/types';
@@ -28,6 +28,15 @@ export function createExchangeListener(dependencies: ListenerDependencies): Exch
     signal.throwIfAborted();
   }
 
+  /** The exchange may have ended or lost the order. The store sweep asks about one that awaits an answer. */
+  function requestStatusAfterRejection(report: ExchangeReport): void {
+    link.requestStatuses(
+      workers
+        .listOpenOrders()
+        .filter(order => isClaimedAs(order, report) && !isAwaitingExchange(order)),
+    );
+  }
+
   return {
     onConnectionChange(isConnected) {
       link.setConnected(isConnected);
@@ -47,6 +56,9 @@ export function createExchangeListener(dependencies: ListenerDependencies): Exch
         signal,
       });
       dependencies.onReportBooked();
+      if (report.kind === 'RequestRejected') {
+        requestStatusAfterRejection(report);
+      }
     },
 
     onMarketEvent(event) {

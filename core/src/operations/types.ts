@@ -5,6 +5,7 @@ export type Incident = {
   id: string;
   kind:
     | 'UnmatchedFill'
+    | 'UnknownOrder'
     | 'ExchangePositionMismatch'
     | 'BalanceMismatch'
     | 'FillPositionMismatch'

@@ -43,6 +43,7 @@ export const en = {
     emptyHint: 'The gateway and the daily reconciliation report here.',
     kinds: {
       UnmatchedFill: 'Fill with no matching order',
+      UnknownOrder: 'Open order unknown to the exchange',
       ExchangePositionMismatch: 'Position differs from the exchange',
       BalanceMismatch: 'Balance differs from the ledger',
       FillPositionMismatch: 'Position differs from the fills',
@@ -180,6 +181,7 @@ export const vi: typeof en = {
     emptyHint: 'Cổng giao dịch và bước đối soát hằng ngày sẽ báo sự cố tại đây.',
     kinds: {
       UnmatchedFill: 'Khớp lệnh không có lệnh gốc',
+      UnknownOrder: 'Lệnh đang chờ nhưng Sở không tìm thấy',
       ExchangePositionMismatch: 'Vị thế lệch với Sở',
       BalanceMismatch: 'Số dư lệch với sổ cái',
       FillPositionMismatch: 'Vị thế lệch với các lần khớp',
