@@ -11,8 +11,17 @@ test("every function runs in the database's region", () => {
   expect([...regions]).toEqual([firebaseConfig.firestore.location]);
 });
 
-test.each(['placeOrder', 'amendOrder', 'cancelOrder'])('%s keeps a warm instance', name => {
-  expect(functions[name].__endpoint.minInstances).toBe(1);
+test.each(['placeOrder', 'amendOrder', 'cancelOrder', 'closePosition'])(
+  '%s keeps a warm instance',
+  name => {
+    expect(functions[name].__endpoint.minInstances).toBe(1);
+  },
+);
+
+test('every function has 512 MiB of memory', () => {
+  const memorySizes = new Set(endpoints.map(endpoint => endpoint.availableMemoryMb));
+
+  expect([...memorySizes]).toEqual([512]);
 });
 
 test('a call fails while settings are missing, and names them', async () => {

@@ -12,7 +12,7 @@ import {
   onCall,
   onRequest,
 } from 'firebase-functions/https';
-import type { GlobalOptions } from 'firebase-functions/options';
+import type { GlobalOptions, MemoryOption } from 'firebase-functions/options';
 import { onSchedule } from 'firebase-functions/scheduler';
 import type { FunctionsContext } from '../context';
 import { invokeCallable } from './invokeCallable';
@@ -25,6 +25,9 @@ export type FunctionsOptions = Pick<GlobalOptions, 'region' | 'secrets'> & {
 
 /** These keep a warm instance, so that a cold start never delays an order. */
 const WARM_CALLABLES: CallableName[] = ['placeOrder', 'amendOrder', 'cancelOrder', 'closePosition'];
+
+/** An instance serves 80 calls at once, and one full statement export takes most of the default 256 MiB. */
+const INSTANCE_MEMORY: MemoryOption = '512MiB';
 
 const JOB_TIMEOUT_SECONDS = 540;
 
@@ -40,8 +43,9 @@ const ERROR_CODES: Partial<Record<RefusalCode, FunctionsErrorCode>> = {
 /** Returns every Cloud Function by name, for an entry point to export. */
 export function createFunctions({
   createContext,
-  ...options
+  ...entryOptions
 }: FunctionsOptions): Record<string, unknown> {
+  const options = { ...entryOptions, memory: INSTANCE_MEMORY };
   let context: FunctionsContext | undefined;
   const getContext = (): FunctionsContext => (context ??= createContext());
   const functions: Record<string, unknown> = {};
