@@ -1,5 +1,5 @@
 import { expect, test, vi } from 'vitest';
-import { createSerialTask } from '../src/market/serialTask';
+import { createSerialTask } from '../src/common/serialTask';
 
 test('calls made during a run share one run that starts after it', async () => {
   const finishFunctions = [];

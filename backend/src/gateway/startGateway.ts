@@ -1,6 +1,6 @@
 import { setMaxListeners } from 'node:events';
 import { type AccountDraft, isAwaitingExchange, isClaimed, SECOND_MS } from '@phusa/core';
-import { createSerialTask } from '../market/serialTask';
+import { createSerialTask } from '../common/serialTask';
 import { startMarketFeed } from '../market/startMarketFeed';
 import { sendPendingSms } from '../notifications/sendPendingSms';
 import { readRiskSettings } from '../store/settings';

@@ -1,9 +1,9 @@
 import { createCandleRecorder } from '../candles/candleRecorder';
+import { createSerialTask } from '../common/serialTask';
 import { getContracts } from '../store/collections';
 import { listenToQuery } from '../store/listenToQuery';
 import { createMarketState } from './marketState';
 import { loadQuoteDocuments } from './quoteDocuments';
-import { createSerialTask } from './serialTask';
 import type { MarketFeed, MarketFeedOptions } from './types';
 
 /** Resolves once the contracts are loaded and subscribed to, with their last published prices. */

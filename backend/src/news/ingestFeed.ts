@@ -1,6 +1,6 @@
-import { createHash } from 'node:crypto';
 import type { FeedSourceSettings, NewsItem, NewsSource } from '@phusa/core';
 import type { Firestore } from 'firebase-admin/firestore';
+import { createHashId } from '../common/hashes';
 import type { BackendContext } from '../context';
 import { getContracts } from '../store/collections';
 import { getNews } from './collections';
@@ -67,7 +67,7 @@ export async function ingestFeed(
 }
 
 function getItemId(feedUrl: string, entryKey: string): string {
-  return createHash('sha256').update(`${feedUrl} ${entryKey}`).digest('hex').slice(0, 32);
+  return createHashId(`${feedUrl} ${entryKey}`);
 }
 
 async function listSymbols(db: Firestore, productCodes: string[]): Promise<string[]> {

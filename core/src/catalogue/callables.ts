@@ -10,7 +10,7 @@ import { type ListingTerms, listingTermsSchema } from './terms';
 export const MAX_CONTRACT_CHANGES = 500;
 
 /** A mistyped rate would revalue every account, so a larger change needs `isLargeChangeConfirmed`. */
-export const LARGE_RATE_CHANGE_PCT = 5;
+const LARGE_RATE_CHANGE_PCT = 5;
 
 /** A contract is Halted before it is Closed, so that it has stopped taking orders. */
 export const NEXT_CONTRACT_STATUSES: Record<ContractStatus, ContractStatus[]> = {

@@ -16,8 +16,8 @@ import {
   type TriggerHit,
 } from '@phusa/core';
 import { commitAccount, type StoredAccount } from '../../accounts/storedAccount';
+import { createSerialTask } from '../../common/serialTask';
 import type { BackendContext } from '../../context';
-import { createSerialTask } from '../../market/serialTask';
 import type { TradingCalendar } from '../../market/types';
 import { writeOrderChanges } from '../../orders/orderStore';
 import { getAccounts } from '../../store/collections';
