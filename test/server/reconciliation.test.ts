@@ -6,7 +6,8 @@ import {
   getIncidents,
   getPositions,
 } from '@phusa/backend/store/collections';
-import { beforeEach, describe, expect, test } from 'vitest';
+import { Transaction } from 'firebase-admin/firestore';
+import { beforeEach, describe, expect, onTestFinished, test, vi } from 'vitest';
 import { createSampleUser } from '../../dev/accounts/createSampleUser';
 import { createMovableClock } from '../../dev/stack/movableClock';
 import { createIsolatedContext } from '../support/stack';
@@ -48,6 +49,26 @@ describe('the daily check', () => {
     expect(await readIncidents()).toMatchObject([
       { kind: 'BalanceMismatch', userId, details: { balanceVnd: 1001, ledgerSumVnd: 1000 } },
     ]);
+  });
+
+  test('raises an incident for fills that left no position', async () => {
+    await getFills(db).add({ userId, symbol: 'OTHERZ99', side: 'Sell', qty: 4 });
+
+    await checkAccounts(context);
+
+    expect(await readIncidents()).toMatchObject([
+      { symbol: 'OTHERZ99', details: { fillNetQty: -4, positionNetQty: 0 } },
+    ]);
+  });
+
+  test('reads no ledger entry or fill of a consistent account', async () => {
+    const readSpy = vi.spyOn(Transaction.prototype, 'get');
+    onTestFinished(() => readSpy.mockRestore());
+
+    await checkAccounts(context);
+
+    const documents = readSpy.mock.settledResults.flatMap(({ value }) => value.docs ?? []);
+    expect(documents.map(({ ref }) => ref.parent.id)).toEqual(['accounts', 'positions']);
   });
 
   test('raises an incident for a position that is not the sum of its fills', async () => {
