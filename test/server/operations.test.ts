@@ -1,3 +1,4 @@
+import { POSITION_PAGE_SIZE } from '@phusa/backend/staff/listContractExposures';
 import { getIncidents, getPositions } from '@phusa/backend/store/collections';
 import { readRiskSettings } from '@phusa/backend/store/settings';
 import { beforeEach, expect, test } from 'vitest';
@@ -84,6 +85,29 @@ test('exposure sums the long and short lots of each held contract', async () => 
 
   expect(await staff.call('listContractExposures', {})).toEqual([
     { symbol: 'KCEH27', longQty: 5, shortQty: 4, accountCount: 3 },
+    { symbol: 'ZCEH27', longQty: 0, shortQty: 1, accountCount: 1 },
+  ]);
+});
+
+test('exposure counts every position of a contract that spans pages', async () => {
+  const positions = [
+    ['CCEH27', 1],
+    ...Array(POSITION_PAGE_SIZE).fill(['KCEH27', 2]),
+    ['KCEH27', -4],
+    ['ZCEH27', -1],
+  ];
+  await Promise.all(
+    positions.map(([symbol, netQty]) => getPositions(staff.db).add({ symbol, netQty })),
+  );
+
+  expect(await staff.call('listContractExposures', {})).toEqual([
+    { symbol: 'CCEH27', longQty: 1, shortQty: 0, accountCount: 1 },
+    {
+      symbol: 'KCEH27',
+      longQty: 2 * POSITION_PAGE_SIZE,
+      shortQty: 4,
+      accountCount: POSITION_PAGE_SIZE + 1,
+    },
     { symbol: 'ZCEH27', longQty: 0, shortQty: 1, accountCount: 1 },
   ]);
 });
