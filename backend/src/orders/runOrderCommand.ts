@@ -20,18 +20,19 @@ export function runOrderCommand<Result>(
     db,
     user.id,
     async (account, batch, snapshots) => {
-      const queriedOrders = await ordersQuery?.where('userId', '==', user.id).get();
+      const otherSymbols = Object.keys(account.exposures).filter(
+        symbol => !command.symbols.includes(symbol),
+      );
+      const [queriedOrders, market] = await Promise.all([
+        ordersQuery?.where('userId', '==', user.id).get(),
+        otherSymbols.length === 0
+          ? decodeMarket(snapshots.slice(orderRefs.length))
+          : readMarket(db, [...command.symbols, ...otherSymbols]),
+      ]);
       const orders = decodeOrders([
         ...snapshots.slice(0, orderRefs.length),
         ...(queriedOrders?.docs ?? []),
       ]);
-      const otherSymbols = Object.keys(account.exposures).filter(
-        symbol => !command.symbols.includes(symbol),
-      );
-      const market =
-        otherSymbols.length === 0
-          ? decodeMarket(snapshots.slice(orderRefs.length))
-          : await readMarket(db, [...command.symbols, ...otherSymbols]);
 
       const draft = createDraft(account, orders, market, clock.now());
       const result = command.apply(draft, user);

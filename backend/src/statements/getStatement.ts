@@ -33,7 +33,10 @@ async function readCommodityResults(db: Firestore, days: ResultsByDay): Promise<
   const results = await Promise.all(
     commodities.map(async commodity => {
       const traded = contracts.filter(contract => contract.commodity === commodity);
-      const { name, nameVi } = (await readStandardContract(db, commodity)) ?? traded[0];
+      const { name, nameVi } =
+        traded.find(contract => contract.variant === 'standard') ??
+        (await readStandardContract(db, commodity)) ??
+        traded[0];
       const symbols = traded.map(contract => contract.symbol);
       return { commodity, name, nameVi, ...sumSymbolResults(days, symbols) };
     }),
