@@ -4,7 +4,6 @@ import {
   collection,
   doc,
   type DocumentSnapshot,
-  getDocFromServer,
   onSnapshot,
   type Query,
   query,
@@ -16,6 +15,7 @@ import {
 import { useCallback, useEffect, useState } from 'react';
 import { useFirebase } from './firebase';
 import { type Loadable, mapLoadable } from './loadable';
+import { readBatched } from './readBatched';
 
 type Listen<Snapshot> = (
   onNext: (snapshot: Snapshot) => void,
@@ -42,7 +42,7 @@ export function useCachedDocument<Value>(path: string): Loadable<Value | null> {
   const { db } = useFirebase();
   return useQuery({
     queryKey: [path],
-    queryFn: async () => getDocumentValue<Value>(await getDocFromServer(doc(db, path))),
+    queryFn: () => readBatched(doc(db, path)) as Promise<Value | null>,
     staleTime: MINUTE_MS,
   });
 }
