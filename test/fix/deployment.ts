@@ -15,7 +15,7 @@ import { spawnGateway } from './gatewayProcess';
 import { startVenue } from './venue/startVenue';
 
 /** The production gateway follows real hours, so the contracts trade around the clock. */
-const CONTINUOUS_SESSIONS = [
+export const CONTINUOUS_SESSIONS = [
   { opensOn: [...WEEKDAYS], open: '00:00', close: '12:00', tz: 'UTC' },
   { opensOn: [...WEEKDAYS], open: '12:00', close: '00:00', tz: 'UTC' },
 ];

@@ -28,13 +28,17 @@ export { expect };
 /** Signs in as a new user with `roles`, and returns that user. */
 export async function signInStaff(backoffice, roles) {
   const staff = await createTestUser({ roles, kycState: 'None' });
+  await signInToBackoffice(backoffice, staff);
+  return staff;
+}
+
+export async function signInToBackoffice(backoffice, staff) {
   await backoffice.goto('/');
   await getPhoneField(backoffice).fill(staff.phone);
   await clickButton(backoffice, 'Send code');
   await enterOtp(backoffice, staff.phone);
   await clickButton(backoffice, 'Sign in');
   await expect(backoffice.getByRole('button', { name: 'Sign out' })).toBeVisible();
-  return staff;
 }
 
 export async function expectLoaded(backoffice) {
