@@ -1,4 +1,4 @@
-import { getQuoteDetails } from '@phusa/backend/market/readMarket';
+import { readQuoteDetails } from '@phusa/backend/market/readMarket';
 import { getContracts } from '@phusa/backend/store/collections';
 import type { Contract } from '@phusa/core';
 import type { Firestore } from 'firebase-admin/firestore';
@@ -10,11 +10,10 @@ export async function openListedMarkets(
   db: Firestore,
   exchange: SimulatedExchange,
 ): Promise<{ contracts: Map<string, Contract>; stopListening: () => void }> {
-  const [listed, details] = await Promise.all([getContracts(db).get(), getQuoteDetails(db).get()]);
-  const dayCandles = new Map(details.docs.map(detail => [detail.id, detail.get('liveCandles.1D')]));
+  const [listed, details] = await Promise.all([getContracts(db).get(), readQuoteDetails(db)]);
   const contracts = new Map(listed.docs.map(snapshot => [snapshot.id, snapshot.data()]));
   for (const [symbol, contract] of contracts) {
-    openMarket(exchange, contract, dayCandles.get(symbol));
+    openMarket(exchange, contract, details.get(symbol)?.liveCandles['1D']);
   }
 
   const stopListening = getContracts(db).onSnapshot(snapshot => {

@@ -58,7 +58,8 @@ test('a closed market gives its next open in local time, and still takes orders'
   await runCommand('setSessionOpen', { symbol, isOpen: false });
   // The simulated exchange has no schedule for a session that was closed by hand.
   const midnightUtc = (Math.floor(Date.now() / DAY_MS) + 2) * DAY_MS;
-  await getQuoteDetails(getContext().db).doc(symbol).update({ sessionChangesAt: midnightUtc });
+  const detailRef = getQuoteDetails(getContext().db).doc(symbol);
+  await detailRef.set({ ...(await detailRef.get()).data(), sessionChangesAt: midnightUtc });
 
   await expect(page.getByText('Market closed')).toBeVisible();
   await expect(page.getByText(/^Opens \w{3} 07:00$/)).toBeVisible();

@@ -1,6 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
 import {
-  BOARD_ID,
   decodeBoardRow,
   encodeBoardRows,
   type Quote,
@@ -10,7 +9,7 @@ import {
 import { splitIntoSlices } from '../common/splitIntoSlices';
 import type { BackendContext } from '../context';
 import type { SavedMarket } from './contractMarket';
-import { getBoardRef, getQuoteDetails } from './readMarket';
+import { getBoardRef, getQuoteDetails, readQuoteDetails } from './readMarket';
 
 export type QuoteDocuments = {
   getSavedMarket: (symbol: string) => SavedMarket;
@@ -23,15 +22,13 @@ const MAX_BATCH_SIZE = 500;
 
 /** Loads the `quotes` collection, of which the caller must be the only writer. */
 export async function loadQuoteDocuments({ db, clock }: BackendContext): Promise<QuoteDocuments> {
-  const [boardSnapshot, { docs }] = await Promise.all([
+  const [boardSnapshot, storedDetails] = await Promise.all([
     getBoardRef(db).get(),
-    getQuoteDetails(db).get(),
+    readQuoteDetails(db),
   ]);
   const board = boardSnapshot.data();
   const savedQuotes = board ? splitBoardRows(board).map(decodeBoardRow) : [];
   const savedQuotesBySymbol = new Map(savedQuotes.map(quote => [quote.symbol, quote]));
-  const storedDetails = new Map(docs.map(snapshot => [snapshot.id, snapshot.data()]));
-  storedDetails.delete(BOARD_ID);
   let counter = board?.counter ?? 0;
 
   function hasChanged(detail: QuoteDetail): boolean {

@@ -3,17 +3,39 @@ import {
   BOARD_ID,
   type Contract,
   decodeBoardRow,
+  decodeQuoteDetail,
+  encodeQuoteDetail,
   type MarketSnapshot,
   type Quote,
   type QuoteDetail,
   splitBoardRows,
   STALE_AFTER_MS,
+  type StoredQuoteDetail,
 } from '@phusa/core';
-import type { DocumentReference, DocumentSnapshot, Firestore } from 'firebase-admin/firestore';
+import type {
+  CollectionReference,
+  DocumentReference,
+  DocumentSnapshot,
+  Firestore,
+} from 'firebase-admin/firestore';
 import { getContracts } from '../store/collections';
 import { defineCollection } from '../store/defineCollection';
 
-export const getQuoteDetails = defineCollection<QuoteDetail>('quotes');
+const getQuotes = defineCollection('quotes');
+
+export function getQuoteDetails(db: Firestore): CollectionReference<QuoteDetail> {
+  return getQuotes(db).withConverter<QuoteDetail>({
+    toFirestore: encodeQuoteDetail,
+    fromFirestore: snapshot => decodeQuoteDetail(snapshot.data() as StoredQuoteDetail),
+  });
+}
+
+export async function readQuoteDetails(db: Firestore): Promise<Map<string, QuoteDetail>> {
+  const { docs } = await getQuoteDetails(db).get();
+  return new Map(
+    docs.filter(({ id }) => id !== BOARD_ID).map(snapshot => [snapshot.id, snapshot.data()]),
+  );
+}
 
 export function getBoardRef(db: Firestore): DocumentReference<Board> {
   return db.doc(`quotes/${BOARD_ID}`) as DocumentReference<Board>;

@@ -1,3 +1,4 @@
 export * from './board';
 export * from './marketStatus';
+export * from './detail';
 export * from './types';

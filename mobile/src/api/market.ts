@@ -2,6 +2,7 @@ import {
   type Board,
   BOARD_ID,
   type Contract,
+  decodeQuoteDetail,
   type QuoteDetail,
   type RiskSettings,
   SECOND_MS,
@@ -33,7 +34,7 @@ export function getContractStream(symbol: string): StreamSpec<Contract | null> {
 }
 
 export function getQuoteDetailStream(symbol: string): StreamSpec<QuoteDetail | null> {
-  return defineDocumentStream(`quotes/${symbol}`);
+  return defineDocumentStream(`quotes/${symbol}`, decodeQuoteDetail);
 }
 
 export function getWatchlistStream(userId: string): StreamSpec<WatchItem[]> {

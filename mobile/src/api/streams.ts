@@ -24,7 +24,10 @@ export type StreamSpec<Value> = {
 const LISTEN_OPTIONS = { includeMetadataChanges: true };
 
 /** Streams the document at `path`, as null while it does not exist. */
-export function defineDocumentStream<Value>(path: string): StreamSpec<Value | null> {
+export function defineDocumentStream<Value, Stored = Value>(
+  path: string,
+  decode?: (stored: Stored) => Value,
+): StreamSpec<Value | null> {
   return {
     key: path,
     listen({ db }, onValue, onError) {
@@ -34,7 +37,8 @@ export function defineDocumentStream<Value>(path: string): StreamSpec<Value | nu
         LISTEN_OPTIONS,
         snapshot => {
           if (isTrusted(snapshot.metadata)) {
-            onValue((snapshot.data() as Value | undefined) ?? null);
+            const data = snapshot.data() ?? null;
+            onValue(data && decode ? decode(data as Stored) : (data as Value | null));
           }
         },
         onError,

@@ -4,6 +4,7 @@ import {
   DAY_MS,
   encodeBoardRows,
   encodeChunk,
+  encodeQuoteDetail,
   getChunkKey,
   HOUR_MS,
   TIMEFRAME_MS,
@@ -71,7 +72,7 @@ const balanceVnd = totals.Deposit + totals.RealisedPnl;
 export const DOCUMENTS = {
   [`contracts/${symbol}`]: contract,
   'quotes/board': { counter: 1, ts: NOW, rows: encodeBoardRows([buildQuote()]) },
-  [`quotes/${symbol}`]: {
+  [`quotes/${symbol}`]: encodeQuoteDetail({
     symbol,
     bids: [{ price: 3739, qty: 7 }],
     asks: [{ price: 3740, qty: 9 }],
@@ -80,7 +81,7 @@ export const DOCUMENTS = {
     liveCandles: { '15m': candles.at(-1) },
     sessionWindows: [{ opensAt: NOW - HOUR_MS, closesAt: NOW + HOUR_MS }],
     sessionChangesAt: NOW + HOUR_MS,
-  },
+  }),
   'candles/chunk': encodeChunk(chunkKey, candles),
   'accounts/user': {
     ...createAccount(NEW_USER.id),
