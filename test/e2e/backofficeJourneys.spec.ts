@@ -1,6 +1,6 @@
 import { createPendingApplicant } from '../support/applicants';
 import { listTestContract } from '../support/market';
-import { sendBankTransfer, withdraw } from '../support/transfers';
+import { readBalance, sendBankTransfer, withdraw } from '../support/transfers';
 import { createTestUser } from '../support/users';
 import { formatPhone } from '@phusa/core';
 import { createBankReference } from '../../dev/bank/feedClient';
@@ -56,6 +56,28 @@ test('assigning an unmatched deposit raises the balance in the open app', async 
 
   await expect(page.getByTestId('account-balance')).toContainText('7,000,000');
   await expect(getRow(backoffice, bankReference)).toBeHidden();
+});
+
+test('a recorded deposit that equals a recent one is credited only as a separate transfer', async ({
+  backoffice,
+}) => {
+  const client = await createTestUser({ balanceVnd: 7_000_000 });
+  const dialog = backoffice.getByRole('dialog');
+  await signInStaff(backoffice, ['operations']);
+  await openSection(backoffice, 'Unmatched deposits');
+  await clickButton(backoffice, 'Record a deposit');
+  await fillDialog(backoffice, { 'Client’s phone number': formatPhone(client.phone) });
+  await dialog.getByLabel('Amount').fill('7.000.000');
+  await dialog.getByLabel('reference').fill(createBankReference());
+  await expect(dialog.getByText(client.fullName)).toBeVisible();
+
+  await clickButton(dialog, 'Credit the client');
+  await expect(dialog).toContainText('already has a deposit of the same amount');
+  expect(await readBalance(client)).toBe(7_000_000);
+
+  await dialog.getByRole('checkbox', { name: /two separate transfers/ }).check();
+  await submitDialog(backoffice, 'Credit the client');
+  expect(await readBalance(client)).toBe(14_000_000);
 });
 
 test('a withdrawal that staff take and pay turns Paid in the open app', async ({

@@ -1,8 +1,10 @@
 import { getBankTransactions } from '@phusa/backend/transfers/collections';
+import { DUPLICATE_WINDOW_MS } from '@phusa/backend/transfers/findDuplicate';
 import { beforeAll, describe, expect, test } from 'vitest';
 import { createSampleUser } from '../../dev/accounts/createSampleUser';
 import { createBankReference } from '../../dev/bank/feedClient';
 import { SAMPLE_TRANSFER_SETTINGS } from '../../dev/bank/sampleSettings';
+import { createMovableClock } from '../../dev/stack/movableClock';
 import { createIsolatedContext, getContext } from '../support/stack';
 import {
   buildOwnTransfer,
@@ -26,8 +28,12 @@ async function createUnmatchedDeposit(overrides = {}) {
   return (await sendBankTransfer(transfer)).bankReference;
 }
 
+function buildConfirmation(user, bankReference = createBankReference()) {
+  return { userId: user.id, amountVnd: AMOUNT_VND, bankReference };
+}
+
 function confirmDeposit(user, bankReference = createBankReference()) {
-  return staff.call('confirmDeposit', { userId: user.id, amountVnd: AMOUNT_VND, bankReference });
+  return staff.call('confirmDeposit', buildConfirmation(user, bankReference));
 }
 
 describe('getDepositInfo', () => {
@@ -101,7 +107,9 @@ describe('a deposit that staff confirm', () => {
     const secondId = await createUnmatchedDeposit(transfer);
     await staff.call('dismissDeposit', { id: firstId });
 
-    await expect(staff.call('dismissDeposit', { id: secondId })).rejects.toMatchObject({ code: 'NotDuplicate' });
+    await expect(staff.call('dismissDeposit', { id: secondId })).rejects.toMatchObject({
+      code: 'NotDuplicate',
+    });
   });
 
   test('does not hide another client’s transfer with that reference', async () => {
@@ -110,7 +118,9 @@ describe('a deposit that staff confirm', () => {
 
     await sendBankTransfer({ ...(await buildOwnTransfer(sender, AMOUNT_VND)), reference: id });
 
-    const queued = await getBankTransactions(getContext().db).where('duplicateOfId', '==', id).get();
+    const queued = await getBankTransactions(getContext().db)
+      .where('duplicateOfId', '==', id)
+      .get();
     expect(queued.docs.map(doc => doc.data())).toMatchObject([
       { status: 'Unmatched', userId: sender.id },
     ]);
@@ -125,8 +135,78 @@ describe('a deposit that staff confirm', () => {
     });
   });
 
+  test('is refused when the feed has credited that amount under another reference', async () => {
+    const user = await createTestUser();
+    const { bankReference } = await sendBankTransfer(await buildOwnTransfer(user, AMOUNT_VND));
+
+    await expect(confirmDeposit(user)).rejects.toMatchObject({
+      code: 'LikelyDuplicate',
+      details: { duplicateOfId: bankReference },
+    });
+    expect(await readBalance(user)).toBe(AMOUNT_VND);
+  });
+
+  test('is credited once when two requests state that it is separate from the same deposit', async () => {
+    const user = await createTestUser();
+    const { id: separateFromId } = await confirmDeposit(user);
+    const confirmSeparate = () =>
+      staff.call('confirmDeposit', { ...buildConfirmation(user), separateFromId });
+
+    await Promise.allSettled([confirmSeparate(), confirmSeparate()]);
+
+    expect(await readBalance(user)).toBe(2 * AMOUNT_VND);
+  });
+
+  test('is credited when the equal deposit is older than the duplicate window', async () => {
+    const user = await createTestUser();
+    const { createdAt } = await confirmDeposit(user);
+    const clock = createMovableClock(createdAt + DUPLICATE_WINDOW_MS + 1);
+
+    await createInProcessClient({ ...getContext(), clock }, staff)(
+      'confirmDeposit',
+      buildConfirmation(user),
+    );
+
+    expect(await readBalance(user)).toBe(2 * AMOUNT_VND);
+  });
+
   test('is refused for their own account', async () => {
     await expect(confirmDeposit(staff)).rejects.toMatchObject({ code: 'SelfApproval' });
+  });
+});
+
+describe('a row without a code, assigned to a client whose equal deposit staff confirmed', () => {
+  async function attemptAssignment() {
+    const [user, id] = await Promise.all([createTestUser(), createUnmatchedDeposit()]);
+    const { id: confirmedId } = await confirmDeposit(user);
+    const refusal = await staff
+      .call('assignDeposit', { id, userId: user.id })
+      .catch(error => error);
+    return { user, id, confirmedId, refusal };
+  }
+
+  test('is refused as a likely duplicate', async () => {
+    const { user, confirmedId, refusal } = await attemptAssignment();
+
+    expect(refusal).toMatchObject({
+      code: 'LikelyDuplicate',
+      details: { duplicateOfId: confirmedId },
+    });
+    expect(await readBalance(user)).toBe(AMOUNT_VND);
+  });
+
+  test('can then be dismissed', async () => {
+    const { id } = await attemptAssignment();
+
+    expect(await staff.call('dismissDeposit', { id })).toMatchObject({ status: 'Dismissed' });
+  });
+
+  test('is credited when staff state that it is separate', async () => {
+    const { user, id, confirmedId } = await attemptAssignment();
+
+    await staff.call('assignDeposit', { id, userId: user.id, separateFromId: confirmedId });
+
+    expect(await readBalance(user)).toBe(2 * AMOUNT_VND);
   });
 });
 

@@ -2,7 +2,6 @@ import { createHash } from 'node:crypto';
 import {
   type BankTransaction,
   createBankTransaction,
-  DAY_MS,
   type DepositReviewReason,
   findDepositReviewReason,
   findMemoCodes,
@@ -18,11 +17,9 @@ import { getTransferSettingsRef } from '../store/settings';
 import type { IncomingRow, RowOutcome } from './bankFeedFormat';
 import { getBankTransactions, getMemoCodeOwners } from './collections';
 import { creditDeposit } from './creditDeposit';
+import { findManualDepositId } from './findDuplicate';
 
 type ClientMatch = { user: User; memoCode: string };
-
-/** How long after staff confirm a deposit the bank may still book it. */
-const LATE_BOOKING_MS = 7 * DAY_MS;
 
 /** Credits `row` or queues it for review, once however often it is delivered. */
 export async function receiveDeposit(
@@ -100,20 +97,6 @@ function queueForReview(db: Firestore, transaction: BankTransaction): Promise<Ro
     await transactionRef.create(transaction);
     return 'review';
   });
-}
-
-/** Finds a deposit that staff may have confirmed as `transaction`, under a mistyped reference. */
-async function findManualDepositId(
-  db: Firestore,
-  { userId, amountVnd, postedAt, createdAt }: BankTransaction,
-): Promise<string | null> {
-  const { docs } = await getBankTransactions(db)
-    .where('userId', '==', userId)
-    .where('amountVnd', '==', amountVnd)
-    .where('postedAt', '==', null)
-    .get();
-  const earliestConfirmation = (postedAt ?? createdAt) - LATE_BOOKING_MS;
-  return docs.find(doc => doc.data().createdAt >= earliestConfirmation)?.id ?? null;
 }
 
 /** A known reference with other details is queued under an id of its own, never dropped. */

@@ -7,7 +7,7 @@ import {
   Refusal,
   type User,
 } from '@phusa/core';
-import type { WriteBatch } from 'firebase-admin/firestore';
+import type { Firestore, WriteBatch } from 'firebase-admin/firestore';
 import { type AccountDecision, updateAccount } from '../accounts/updateAccount';
 import type { BackendContext } from '../context';
 import type { Handler } from '../functions/types';
@@ -16,6 +16,7 @@ import { getUsers } from '../store/collections';
 import { retryOnConflict } from '../store/retryOnConflict';
 import { getBankTransactions } from './collections';
 import { creditDeposit } from './creditDeposit';
+import { findManualDepositId, findRecentDepositId } from './findDuplicate';
 import { pairDuplicate } from './pairDuplicate';
 
 type Resolution = {
@@ -28,11 +29,16 @@ type Resolution = {
 export const confirmDeposit: Handler<'confirmDeposit'> = (context, staff, request) =>
   updateAccount(context.db, request.userId, async (account, batch) => {
     const createdAt = context.clock.now();
-    const transaction = createBankTransaction({ ...request, status: 'Credited', createdAt });
+    const { separateFromId, ...deposit } = request;
+    const transaction = createBankTransaction({ ...deposit, status: 'Credited', createdAt });
     const transactionRef = getBankTransactions(context.db).doc(transaction.id);
     const stored = (await transactionRef.get()).data();
     if (stored) {
       throw new Refusal('AlreadyHandled', { status: stored.status });
+    }
+    const duplicateOfId = await findRecentDepositId(context.db, transaction);
+    if (duplicateOfId !== null && duplicateOfId !== separateFromId) {
+      throw new Refusal('LikelyDuplicate', { duplicateOfId });
     }
     batch.create(transactionRef, transaction);
     writeAuditEntry(context, batch, {
@@ -40,21 +46,35 @@ export const confirmDeposit: Handler<'confirmDeposit'> = (context, staff, reques
       action: 'confirmDeposit',
       target: transactionRef.path,
       before: null,
-      after: request,
+      after: duplicateOfId === null ? deposit : { ...deposit, duplicateOfId },
     });
     return approveCredit(context, batch, { staff, account, transaction });
   });
 
-export const assignDeposit: Handler<'assignDeposit'> = (context, staff, { id, userId }) =>
-  updateAccount(context.db, userId, async (account, batch) => {
+/** A likely duplicate is refused, and stays queued as a `PossibleDuplicate` so that staff can dismiss it. */
+export const assignDeposit: Handler<'assignDeposit'> = async (context, staff, request) => {
+  const { id, userId } = request;
+  const assigned = await updateAccount(context.db, userId, async (account, batch) => {
+    const originalId = await findOriginalId(context.db, id, userId);
+    const isCredited = originalId === null || originalId === request.separateFromId;
     const transaction = await writeResolution(context, batch, {
       action: 'assignDeposit',
       staff,
       id,
-      changes: { status: 'Credited', userId },
+      changes: isCredited
+        ? { status: 'Credited', userId }
+        : { reviewReason: 'PossibleDuplicate', duplicateOfId: originalId },
     });
-    return approveCredit(context, batch, { staff, account, transaction });
+    return isCredited
+      ? approveCredit(context, batch, { staff, account, transaction })
+      : { account, result: transaction };
   });
+  const { status, duplicateOfId } = assigned;
+  if (status === 'Unmatched' && duplicateOfId) {
+    throw new Refusal('LikelyDuplicate', { duplicateOfId });
+  }
+  return assigned;
+};
 
 export const returnDeposit: Handler<'returnDeposit'> = (context, staff, { id, bankReference }) =>
   commitResolution(context, {
@@ -71,6 +91,15 @@ export const dismissDeposit: Handler<'dismissDeposit'> = (context, staff, { id }
     id,
     changes: { status: 'Dismissed' },
   });
+
+/** Finds the transaction that may already account for the money of the queued transaction `id`. */
+async function findOriginalId(db: Firestore, id: string, userId: string): Promise<string | null> {
+  const queued = (await getBankTransactions(db).doc(id).get()).data();
+  if (!queued) {
+    throw new Refusal('NotFound');
+  }
+  return (await findManualDepositId(db, { ...queued, userId })) ?? queued.duplicateOfId;
+}
 
 async function approveCredit(
   context: BackendContext,

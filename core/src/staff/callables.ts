@@ -13,6 +13,7 @@ export type StaffRefusalCode =
   | 'SelfApproval'
   | 'AlreadyHandled'
   | 'NotDuplicate'
+  | 'LikelyDuplicate'
   | 'AlreadyExists'
   | 'StaleEdit'
   | 'UnknownPhone'

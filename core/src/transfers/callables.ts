@@ -34,6 +34,12 @@ export type WithdrawalRequest = z.output<typeof withdrawalRequestSchema>;
 /** `id` is the `id` field of a stored transfer or bank transaction. */
 const targetSchema = z.object({ id: documentIdSchema });
 
+const creditSchema = z.object({
+  userId: documentIdSchema,
+  /** The `duplicateOfId` of a `LikelyDuplicate` refusal, which staff state is a separate transfer. */
+  separateFromId: documentIdSchema.nullish(),
+});
+
 export const transferCallables = {
   ...statementCallables,
   getDepositInfo: {
@@ -67,8 +73,7 @@ export const transferCallables = {
   /** Credits a deposit that the bank's statement shows and the feed has not delivered. */
   confirmDeposit: {
     access: 'operations',
-    request: z.object({
-      userId: documentIdSchema,
+    request: creditSchema.extend({
       amountVnd: transferAmountSchema,
       bankReference: bankReferenceSchema,
     }),
@@ -76,7 +81,7 @@ export const transferCallables = {
   },
   assignDeposit: {
     access: 'operations',
-    request: targetSchema.extend({ userId: documentIdSchema }),
+    request: creditSchema.extend(targetSchema.shape),
     response: z.custom<BankTransaction>(),
   },
   /** Records that an Unmatched deposit was sent back, in the payment `bankReference`. */

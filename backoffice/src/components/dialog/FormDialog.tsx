@@ -1,5 +1,11 @@
-import { type CallableName, type CallableRequest, callables } from '@phusa/core';
-import type { ReactElement, ReactNode } from 'react';
+import {
+  type CallableName,
+  type CallableRequest,
+  callables,
+  Refusal,
+  type RefusalCode,
+} from '@phusa/core';
+import type { ComponentType, ReactElement, ReactNode } from 'react';
 import { type FieldValues, FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
@@ -18,6 +24,8 @@ type Props<Name extends CallableName> = {
   submitLabel?: string;
   submitKind?: ButtonKind;
   isWide?: boolean;
+  /** Fields shown below the notice of a refusal, with which staff answer it. */
+  refusalFields?: Partial<Record<RefusalCode, ComponentType<{ refusal: Refusal }>>>;
   children?: ReactNode;
 } & (
   | { defaultValues: CallableRequest<Name>; inputSchema?: undefined }
@@ -35,6 +43,7 @@ export default function FormDialog<Name extends CallableName>({
   inputSchema,
   submitLabel,
   submitKind = 'primary',
+  refusalFields,
   children,
   ...dialogProps
 }: Props<Name>): ReactElement {
@@ -47,6 +56,8 @@ export default function FormDialog<Name extends CallableName>({
   );
   const guard = useDiscardGuard(form.formState.isDirty);
   const { mutate, isPending, error } = useCallable(callable);
+  const refusal = error instanceof Refusal ? error : null;
+  const RefusalField = refusal && refusalFields?.[refusal.code];
 
   const submitForm = form.handleSubmit(request =>
     mutate(request as CallableRequest<Name>, {
@@ -71,6 +82,11 @@ export default function FormDialog<Name extends CallableName>({
         </div>
         <div className="flex flex-col gap-3 border-t px-6 py-4">
           <ErrorNotice error={error} />
+          {RefusalField ? (
+            <FormProvider {...form}>
+              <RefusalField refusal={refusal} />
+            </FormProvider>
+          ) : null}
           {guard.isAsking ? (
             <div key="discard" role="alert" className="flex flex-wrap items-center gap-2">
               <p className="flex-1 text-caution">{t('common.discardQuestion')}</p>

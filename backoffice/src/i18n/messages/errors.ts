@@ -22,6 +22,8 @@ export const en = {
     WrongSide:
       'A Buy needs its stop below the entry and its target above. A Sell needs the opposite.',
     NotDuplicate: 'No earlier deposit accounts for this money. Assign it or return it.',
+    LikelyDuplicate:
+      'Not credited. This client already has a deposit of the same amount, with reference {{duplicateOfId}}. Check the bank statement.',
     SelfApproval: 'You cannot act on your own account or money. Ask a colleague.',
     AlreadyHandled: 'This has already been done, perhaps by a colleague. Check the list.',
     AlreadyExists: 'This already exists, so nothing was saved. Edit the existing one instead.',
@@ -124,6 +126,8 @@ export const vi: typeof en = {
     WrongSide:
       'Lệnh Mua cần giá cắt lỗ thấp hơn và mục tiêu cao hơn giá vào lệnh. Lệnh Bán thì ngược lại.',
     NotDuplicate: 'Khoản này không trùng với khoản nộp nào trước đó. Hãy ghi có hoặc hoàn trả.',
+    LikelyDuplicate:
+      'Chưa ghi có. Khách hàng này đã có một khoản nộp cùng số tiền, mã giao dịch {{duplicateOfId}}. Hãy đối chiếu sao kê ngân hàng.',
     SelfApproval: 'Bạn không thể tự xử lý tài khoản hay tiền của mình. Hãy nhờ đồng nghiệp.',
     AlreadyHandled: 'Việc này đã được thực hiện, có thể bởi đồng nghiệp. Hãy xem lại danh sách.',
     AlreadyExists: 'Mục này đã tồn tại nên chưa có gì được lưu. Hãy sửa mục hiện có.',

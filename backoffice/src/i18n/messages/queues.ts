@@ -78,6 +78,7 @@ export const en = {
     record: 'Record a deposit',
     recordHint: 'For a transfer that the bank statement shows and the bank feed has not delivered.',
     referenceHint: 'Copy it exactly, so that the feed cannot credit the transfer again.',
+    isSeparate: 'The bank statement shows two separate transfers',
   },
   withdrawals: {
     description:
@@ -182,6 +183,7 @@ export const vi: typeof en = {
     record: 'Ghi nhận khoản nộp',
     recordHint: 'Dùng cho giao dịch đã có trên sao kê nhưng ngân hàng chưa báo về hệ thống.',
     referenceHint: 'Hãy chép chính xác để khoản này không bị ghi có lần nữa.',
+    isSeparate: 'Sao kê ngân hàng có hai giao dịch riêng biệt',
   },
   withdrawals: {
     description:

@@ -8,12 +8,11 @@ import FactList from '../../components/common/FactList';
 import Notice from '../../components/common/Notice';
 import DialogButton from '../../components/dialog/DialogButton';
 import FormDialog from '../../components/dialog/FormDialog';
-import ClientField, {
-  clientInputSchema,
-  EMPTY_CLIENT_VALUES,
-} from '../../components/form/ClientField';
+import ClientField from '../../components/form/ClientField';
 import TextField from '../../components/form/TextField';
 import Money from '../../components/values/Money';
+import { creditInputSchema, EMPTY_CREDIT_VALUES } from './creditInput';
+import SeparateTransferField from './SeparateTransferField';
 
 type Props = { deposit: BankTransaction };
 
@@ -45,10 +44,11 @@ export default function DepositActions({ deposit }: Props): ReactElement {
   const assignDialog = (
     <FormDialog
       callable="assignDeposit"
-      defaultValues={{ id, ...EMPTY_CLIENT_VALUES }}
-      inputSchema={clientInputSchema}
+      defaultValues={{ id, ...EMPTY_CREDIT_VALUES }}
+      inputSchema={creditInputSchema}
       title={t('deposits.assignTitle')}
       submitLabel={t('deposits.credit')}
+      refusalFields={{ LikelyDuplicate: SeparateTransferField }}
     >
       <DepositFacts deposit={deposit} />
       <ClientField />

@@ -3,26 +3,26 @@ import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import FormDialog from '../../components/dialog/FormDialog';
-import ClientField, {
-  clientInputSchema,
-  EMPTY_CLIENT_VALUES,
-} from '../../components/form/ClientField';
+import ClientField from '../../components/form/ClientField';
 import TextField from '../../components/form/TextField';
 import { vndInput } from '../../forms/inputs';
 import { useLocale } from '../../i18n';
+import { creditInputSchema, EMPTY_CREDIT_VALUES } from './creditInput';
+import SeparateTransferField from './SeparateTransferField';
 
-const inputSchema = clientInputSchema.safeExtend({ amountVnd: vndInput });
+const inputSchema = creditInputSchema.safeExtend({ amountVnd: vndInput });
 
 export default function RecordDepositDialog(): ReactElement {
   const { t } = useTranslation();
   return (
     <FormDialog
       callable="confirmDeposit"
-      defaultValues={{ ...EMPTY_CLIENT_VALUES, amountVnd: '', bankReference: '' }}
+      defaultValues={{ ...EMPTY_CREDIT_VALUES, amountVnd: '', bankReference: '' }}
       inputSchema={inputSchema}
       title={t('deposits.record')}
       description={t('deposits.recordHint')}
       submitLabel={t('deposits.credit')}
+      refusalFields={{ LikelyDuplicate: SeparateTransferField }}
     >
       <ClientField />
       <AmountField />
