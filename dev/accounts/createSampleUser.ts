@@ -1,3 +1,4 @@
+import { createAuthUser } from '@phusa/backend/auth/createAuthUser';
 import type { FunctionsContext } from '@phusa/backend/context';
 import { getAccounts, getStaff, getUsers } from '@phusa/backend/store/collections';
 import { createAccount, createUser, type Role, type User, type Vnd } from '@phusa/core';
@@ -11,9 +12,9 @@ export async function createSampleUser(
   context: FunctionsContext,
   { balanceVnd = 0, roles = [], ...overrides }: SampleProfile & Pick<User, 'phone'>,
 ): Promise<User> {
-  const { db, auth, clock } = context;
+  const { db, clock } = context;
   const { phone } = overrides;
-  const { uid: id } = await auth.createUser({ uid: overrides.id, phoneNumber: phone });
+  const id = await createAuthUser(context, phone, overrides.id);
   const user: User = {
     ...createUser({ id, phone, locale: 'vi', createdAt: clock.now() }),
     fullName: 'Tài Khoản Mẫu',

@@ -37,6 +37,19 @@ async function guessWrongly(code, guessCount) {
   return refusals;
 }
 
+test('the first sign-in succeeds when the Admin SDK resends an applied createUser request', async () => {
+  const { auth } = context;
+  context.auth = Object.create(auth);
+  context.auth.createUser = async properties => {
+    await auth.createUser(properties);
+    return auth.createUser(properties);
+  };
+
+  const reply = await call('verifyOtp', { phone, code: await requestCode() });
+
+  expect(reply.user.id).toBe((await auth.getUserByPhoneNumber(phone)).uid);
+});
+
 test('the first sign-in registers an unverified user in the language of the device', async () => {
   const reply = await call('verifyOtp', { phone, code: await requestCode(), locale: 'en' });
 

@@ -1,12 +1,30 @@
 import { randomInt } from 'node:crypto';
+import { mkdirSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
 import { invokeCallable } from '@phusa/backend/functions/invokeCallable';
 import type { CallFunction } from '@phusa/core';
 import { createSampleUser, type SampleProfile } from '../../dev/accounts/createSampleUser';
 import { createFunctionsClient, createIdToken } from '../../dev/stack/functionsClient';
+import { getTestDataDirectory } from '../indexes/indexUsage';
 import { getContext, getPorts, runCommand } from './stack';
 
+/**
+ * Returns a number that no test on this stack has had. Among 1,000 random numbers of this range two
+ * are equal once in 60 runs, so each is reserved with a file that all test processes see.
+ */
 export function createPhoneNumber() {
-  return `+849${randomInt(60_000_000, 90_000_000)}`;
+  const phone = `+849${randomInt(60_000_000, 90_000_000)}`;
+  const reservationDirectory = join(getTestDataDirectory(getPorts()), 'phones');
+  mkdirSync(reservationDirectory, { recursive: true });
+  try {
+    writeFileSync(join(reservationDirectory, phone), '', { flag: 'wx' });
+    return phone;
+  } catch (error) {
+    if (error.code === 'EEXIST') {
+      return createPhoneNumber();
+    }
+    throw error;
+  }
 }
 
 /** Stores a new user, Active by default. Its `call` reaches the functions over HTTP as that user. */

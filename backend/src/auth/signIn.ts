@@ -13,6 +13,7 @@ import type { Handler } from '../functions/types';
 import { storeProfile } from '../kyc/application';
 import { getAccounts, getUsers } from '../store/collections';
 import { eraseClosedUser } from './closeAccount';
+import { createAuthUser } from './createAuthUser';
 import { consumeOtp, type OtpSubject, sendOtp } from './otp';
 import { enforceRateLimit } from './rateLimit';
 
@@ -70,7 +71,7 @@ async function resolvePhoneOwner(
 ): Promise<{ id: string; storedUser: User | undefined }> {
   const { auth, db } = context;
   const { users: authUsers } = await auth.getUsers([{ phoneNumber: phone }]);
-  const { uid: id } = authUsers[0] ?? (await auth.createUser({ phoneNumber: phone }));
+  const id = authUsers[0]?.uid ?? (await createAuthUser(context, phone));
   const storedUser = (await getUsers(db).doc(id).get()).data();
   if (storedUser?.closedAt) {
     await eraseClosedUser(context, id);
