@@ -130,3 +130,15 @@ test('a closed stream does not retry', () => {
   jest.advanceTimersByTime(60_000);
   expect(openListeners.size).toBe(0);
 });
+
+test('a stream that a reader closes on its error does not retry', () => {
+  const removeReader = stream.subscribe(() => {
+    if (stream.getValue().isError) {
+      removeReader();
+      stream.close();
+    }
+  });
+  emitError();
+  jest.advanceTimersByTime(60_000);
+  expect(openListeners.size).toBe(0);
+});

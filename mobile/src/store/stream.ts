@@ -64,8 +64,9 @@ export function createStream<Value>(
   }
 
   function handleError(): void {
-    state.setValue({ ...emptyState, isError: true });
+    // Set before readers are notified, so that a reader that calls `close` cancels it.
     retryTimer = setTimeout(restartListener, RETRY_DELAY_MS);
+    state.setValue({ ...emptyState, isError: true });
   }
 
   function handleValue(data: Value): void {
