@@ -1,5 +1,6 @@
 import { createUser } from '@phusa/core';
 import { waitFor } from '@testing-library/react-native';
+import { readDraft, saveDraft } from '../src/session/formDrafts';
 import { createSessionController } from '../src/session/sessionController';
 import { loadSnapshot, saveSnapshot } from '../src/store/savedSnapshots';
 
@@ -79,6 +80,34 @@ test('an unlock opens with the last known user before any network answer', async
 
   expect(connect).toHaveBeenCalledWith('saved tokens');
   expect(controller.getValue()).toMatchObject({ phase: 'open', user: { id: USER.id } });
+});
+
+test('signing out deletes the drafts of the session', async () => {
+  await saveDraft(device.secureStorage, 'addedBank', { accountNumber: '1900' });
+
+  await (await startApp()).signOut();
+
+  expect(await readDraft(device.secureStorage, 'addedBank')).toEqual({});
+});
+
+test('a new session deletes the registration draft', async () => {
+  await (await startApp()).signOut();
+  await saveDraft(device.secureStorage, 'register', { fullName: 'An' });
+
+  await (await signIn()).completePinSetup(PIN);
+
+  expect(await readDraft(device.secureStorage, 'register')).toEqual({});
+});
+
+test('a submitted application deletes the draft of its bank account', async () => {
+  await saveDraft(device.secureStorage, 'onboardingBank', { accountNumber: '1900' });
+  await (await startApp()).unlock();
+
+  connection.watchSession.mock.lastCall[1].onUser({ ...USER, kycState: 'Pending' });
+
+  await waitFor(async () =>
+    expect(await readDraft(device.secureStorage, 'onboardingBank')).toEqual({}),
+  );
 });
 
 test('a cancelled biometric prompt changes nothing in secure storage', async () => {

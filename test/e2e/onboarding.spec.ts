@@ -107,15 +107,38 @@ test('the eKYC page shows a retaken photo and names what is wrong with the detai
   await expect(getKycPage(page).getByRole('alert')).toContainText('18 or over');
 });
 
-test('a typed account number is still there after leaving the bank step', async ({ page }) => {
+test('the registration form keeps its text across a restart', async ({ page }) => {
+  await openApp(page);
+  await getPhoneField(page).fill('0912 345 678');
+  await getButton(page, 'Register').tap();
+  await getField(page, 'Full name').fill('Nguyễn Văn An');
+
+  await page.reload();
+  await getButton(page, 'Register').tap();
+
+  await expect(getField(page, 'Full name')).toHaveValue('Nguyễn Văn An');
+  await expect(getPhoneField(page)).toHaveValue('0912 345 678');
+});
+
+test('the eKYC page and the bank step keep their text across a restart', async ({ page }) => {
   await signIn(page, await createApplicantWithPhotos());
   await resumeOnboarding(page);
+  const idNumberField = getKycPage(page).getByLabel('ID number');
+  const draftResponse = page.waitForResponse(response =>
+    /"draft"/.test(response.request().postData()),
+  );
+  await idNumberField.fill('0790 90');
+  await draftResponse;
+
+  await restartApp(page);
+  await resumeOnboarding(page);
+  await expect(idNumberField).toHaveValue('0790 90');
+
   await confirmIdDetails(page);
   await getField(page, 'Account number').fill('0011 0000');
 
-  await getButton(page, 'Back').tap();
+  await restartApp(page);
   await resumeOnboarding(page);
-
   await expect(getField(page, 'Account number')).toHaveValue('0011 0000');
 });
 

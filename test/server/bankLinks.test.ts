@@ -105,6 +105,18 @@ test('operations reads the full number', async () => {
   expect((await staff.call('getBankLinkAccount', { id })).accountNumber).toBe('19001234567890');
 });
 
+test.each(['verifyBankLink', 'rejectBankLink'])(
+  'after %s the full number is refused',
+  async name => {
+    const { id } = await addLink(client);
+    await staff.call(name, { id, reason: 'Closed' });
+
+    await expect(staff.call('getBankLinkAccount', { id })).rejects.toMatchObject({
+      code: 'AlreadyHandled',
+    });
+  },
+);
+
 test('verification is stored with an audit entry', async () => {
   const { id } = await addLink(client);
 

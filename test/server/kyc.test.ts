@@ -1,4 +1,5 @@
 import { listBankLinks } from '@phusa/backend/bankLinks/bankAccounts';
+import { getIdDetailsDrafts } from '@phusa/backend/kyc/documents';
 import { answerPageRequest } from '@phusa/backend/kyc/page/endpoint';
 import { PAGE_TOKEN_LIFETIME_MS } from '@phusa/backend/kyc/page/token';
 import { getAudit, getStaff } from '@phusa/backend/store/collections';
@@ -24,6 +25,8 @@ import { createInProcessClient, createTestUser } from '../support/users';
 
 const PHOTO_URI = `data:image/jpeg;base64,${SAMPLE_JPEG_BASE64}`;
 const PHOTOS = { idFront: PHOTO_URI, idBack: PHOTO_URI, selfie: PHOTO_URI };
+
+const DRAFT = { idNumber: '0790 90', birthDate: '25/0' };
 
 let staff;
 
@@ -85,6 +88,29 @@ describe('an unfinished application', () => {
   test('the page gives the photos to its own token', async () => {
     expect(await postToKycPage(applicant.pageUrl)).toEqual({ photos: PHOTOS });
   });
+
+  test('gives operations no documents', async () => {
+    const other = await createApplicantWithPhotos();
+    await submitIdDetails(other, createIdNumber());
+
+    await expect(staff.call('getKycDocuments', { userId: other.id })).rejects.toMatchObject({
+      code: 'NotFound',
+    });
+  });
+
+  test.each(['submitApplication', 'closeAccount'])(
+    '%s deletes the draft of the page',
+    async name => {
+      const other = await createApplicantWithPhotos();
+      await postToKycPage(other.pageUrl, { draft: DRAFT });
+      expect((await postToKycPage(other.pageUrl)).draft).toEqual(DRAFT);
+      await submitIdDetails(other, createIdNumber());
+
+      await other.call(name, buildBankAccount(other));
+
+      expect((await getIdDetailsDrafts(getContext().db).doc(other.id).get()).exists).toBe(false);
+    },
+  );
 
   test('the page gives nothing without a token', async () => {
     expect(await postToKycPage(applicant.pageUrl, { token: '' })).toEqual({ problem: 'Expired' });

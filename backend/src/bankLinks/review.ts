@@ -8,8 +8,9 @@ import { readBankAccount } from './bankAccounts';
 
 type Decision = { action: CallableName; linkId: string; changes: Partial<BankLink> };
 
-/** Returns the full account number, for checking its holder with the bank. Viewing is audited. */
+/** Returns the full number of a link under review, for checking its holder. Viewing is audited. */
 export const getBankLinkAccount: Handler<'getBankLinkAccount'> = async (context, staff, { id }) => {
+  assertReviewable(staff, (await getBankLinks(context.db).doc(id).get()).data());
   const bankAccount = await readBankAccount(context.db, id);
   const batch = context.db.batch();
   writeAuditEntry(context, batch, {
@@ -45,16 +46,7 @@ function commitDecision(
   const linkRef = getBankLinks(context.db).doc(linkId);
   return retryOnConflict(async () => {
     const snapshot = await linkRef.get();
-    const link = snapshot.data();
-    if (!link) {
-      throw new Refusal('NotFound');
-    }
-    if (link.userId === staff.id) {
-      throw new Refusal('SelfApproval');
-    }
-    if (link.verified || link.rejectionReason) {
-      throw new Refusal('AlreadyHandled');
-    }
+    assertReviewable(staff, snapshot.data());
     const batch = context.db.batch();
     batch.update(linkRef, changes, { lastUpdateTime: snapshot.updateTime });
     writeAuditEntry(context, batch, {
@@ -66,4 +58,16 @@ function commitDecision(
     });
     await batch.commit();
   });
+}
+
+function assertReviewable(staff: User, link: BankLink | undefined): void {
+  if (!link) {
+    throw new Refusal('NotFound');
+  }
+  if (link.userId === staff.id) {
+    throw new Refusal('SelfApproval');
+  }
+  if (link.verified || link.rejectionReason) {
+    throw new Refusal('AlreadyHandled');
+  }
 }

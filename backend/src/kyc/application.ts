@@ -11,7 +11,7 @@ import { updateUser } from '../auth/updateUser';
 import { assertOwnAccount, writeBankLink } from '../bankLinks/bankAccounts';
 import type { FunctionsContext } from '../context';
 import type { Handler } from '../functions/types';
-import { claimIdNumber, getIdDetails, getPhotoRef } from './documents';
+import { claimIdNumber, getIdDetails, getIdDetailsDrafts, getPhotoRef } from './documents';
 
 const JPEG_SIGNATURE = Buffer.from([0xff, 0xd8, 0xff]);
 const MAX_UPLOADS_PER_HOUR = 60;
@@ -85,6 +85,7 @@ export const submitApplication: Handler<'submitApplication'> = async (
     }
     assertOwnAccount(user, bankAccount);
     await claimIdNumber(context, batch, user.id);
+    batch.delete(getIdDetailsDrafts(context.db).doc(user.id));
     writeBankLink(context, batch, bankAccount, {
       userId: user.id,
       verified: false,

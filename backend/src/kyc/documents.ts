@@ -22,6 +22,12 @@ const getIdNumberClaims = defineCollection<IdNumberClaim>('idNumberClaims');
 /** `idDetails/{userId}`. */
 export const getIdDetails = defineCollection<IdDetails>('idDetails');
 
+/** The eKYC page's fields as typed, before validation. */
+export type IdDetailsText = Record<keyof IdDetails, string>;
+
+/** `idDetailsDrafts/{userId}`. */
+export const getIdDetailsDrafts = defineCollection<IdDetailsText>('idDetailsDrafts');
+
 export function getPhotoRef(
   db: Firestore,
   userId: string,
@@ -45,6 +51,7 @@ export function readIdDetails(db: Firestore, userId: string): Promise<IdDetails>
 export function deleteKycDocuments(db: Firestore, batch: WriteBatch, userId: string): void {
   KYC_PHOTO_KINDS.forEach(kind => batch.delete(getPhotoRef(db, userId, kind)));
   batch.delete(getIdDetails(db).doc(userId));
+  batch.delete(getIdDetailsDrafts(db).doc(userId));
 }
 
 export async function isIdNumberClaimed(

@@ -3,11 +3,15 @@ import { updateUser } from '../auth/updateUser';
 import { deleteBankLinks } from '../bankLinks/bankAccounts';
 import type { Handler } from '../functions/types';
 import { writeAuditEntry } from '../staff/audit';
+import { getUsers } from '../store/collections';
 import { readIdDetails, readPhotos, releaseIdNumber } from './documents';
 
-/** Viewing is audited too, because the documents are sensitive personal data. */
+/** Returns the documents of a Pending application. Viewing is audited. */
 export const getKycDocuments: Handler<'getKycDocuments'> = async (context, staff, { userId }) => {
   const { db } = context;
+  if ((await getUsers(db).doc(userId).get()).data()?.kycState !== 'Pending') {
+    throw new Refusal('NotFound');
+  }
   const [details, photos] = await Promise.all([readIdDetails(db, userId), readPhotos(db, userId)]);
   const batch = db.batch();
   writeAuditEntry(context, batch, {

@@ -1,5 +1,7 @@
-import { PIN_MAX_ATTEMPTS, type User } from '@phusa/core';
+import { getOnboardingStep, PIN_MAX_ATTEMPTS, type User } from '@phusa/core';
 import type { BiometricOutcome, BiometricPrompt, SecureStorage } from '../device/secureStorage';
+import { createSerialQueue } from '../utils/serialQueue';
+import { deleteDrafts } from './formDrafts';
 
 export type PinCheck = { isCorrect: boolean; attemptsLeft: number };
 
@@ -12,6 +14,7 @@ export type SessionStorage = {
   readLockedSession: () => Promise<LockedSession | null>;
   /** Call only after `checkPin` or `checkBiometrics` has succeeded. */
   readTokens: () => Promise<string | null>;
+  /** Also deletes the drafts of the forms that `user` has completed. */
   saveUser: (user: User) => Promise<void>;
   saveTokens: (tokens: string) => Promise<void>;
   savePin: (pin: string) => Promise<void>;
@@ -26,14 +29,8 @@ const BIOMETRIC_KEYS = ['isBiometricEnabled', 'biometricProof'];
 const ALL_KEYS = ['tokens', 'pin', 'user', 'pinFailureCount', ...BIOMETRIC_KEYS];
 
 export function createSessionStorage(storage: SecureStorage): SessionStorage {
-  let lastOperation: Promise<unknown> = Promise.resolve();
-
-  /** Runs operations in order, so that no write lands after an erase and no PIN attempt goes uncounted. */
-  function enqueue<Result>(operation: () => Promise<Result>): Promise<Result> {
-    const result = lastOperation.then(operation, operation);
-    lastOperation = result;
-    return result;
-  }
+  // Operations run in order, so that no write lands after an erase and no PIN attempt goes uncounted.
+  const enqueue = createSerialQueue();
 
   async function readFailureCount(): Promise<number> {
     return Number((await storage.getItem('pinFailureCount')) ?? 0);
@@ -49,6 +46,20 @@ export function createSessionStorage(storage: SecureStorage): SessionStorage {
     return userJson && pin && failureCount < PIN_MAX_ATTEMPTS
       ? { user: JSON.parse(userJson), isBiometricEnabled: biometricFlag !== null }
       : null;
+  }
+
+  async function saveUser(user: User): Promise<void> {
+    await storage.setItem('user', JSON.stringify(user));
+    await deleteDrafts(storage, ['register']);
+    if (getOnboardingStep(user) === 'submitted') {
+      await deleteDrafts(storage, ['profile', 'onboardingBank']);
+    }
+  }
+
+  /** Also runs at each signed-out start, so it keeps the `register` draft, which precedes a session. */
+  async function erase(): Promise<void> {
+    await removeItems(ALL_KEYS);
+    await deleteDrafts(storage, ['profile', 'onboardingBank', 'addedBank']);
   }
 
   async function checkPin(pin: string): Promise<PinCheck> {
@@ -87,13 +98,13 @@ export function createSessionStorage(storage: SecureStorage): SessionStorage {
   return {
     readLockedSession: () => enqueue(readLockedSession),
     readTokens: () => enqueue(() => storage.getItem('tokens')),
-    saveUser: user => enqueue(() => storage.setItem('user', JSON.stringify(user))),
+    saveUser: user => enqueue(() => saveUser(user)),
     saveTokens: tokens => enqueue(() => storage.setItem('tokens', tokens)),
     savePin: pin => enqueue(() => storage.setItem('pin', pin)),
     checkPin: pin => enqueue(() => checkPin(pin)),
     enableBiometrics: prompt => enqueue(() => enableBiometrics(prompt)),
     disableBiometrics: () => enqueue(() => removeItems(BIOMETRIC_KEYS)),
     checkBiometrics: prompt => enqueue(() => checkBiometrics(prompt)),
-    erase: () => enqueue(() => removeItems(ALL_KEYS)),
+    erase: () => enqueue(erase),
   };
 }

@@ -1,23 +1,31 @@
-import { type IdDetails, type KycPhotos, parseIdDetails, Refusal } from '@phusa/core';
+import { type KycPhotos, parseIdDetails, Refusal } from '@phusa/core';
 import { z } from 'zod';
 import { enforceRateLimit } from '../../auth/rateLimit';
 import type { FunctionsContext } from '../../context';
 import type { Endpoint } from '../../functions/types';
 import { storeIdDetails } from '../application';
-import { isIdNumberClaimed, readPhotos } from '../documents';
+import {
+  getIdDetailsDrafts,
+  type IdDetailsText,
+  isIdNumberClaimed,
+  readPhotos,
+} from '../documents';
 import type { PageProblem } from './messages';
 import { CONTENT_SECURITY_POLICY, renderPage } from './renderPage';
 import { findTokenOwner } from './token';
 
-type PageReply = { problem?: PageProblem; photos?: KycPhotos };
+type PageReply = { problem?: PageProblem; photos?: KycPhotos; draft?: IdDetailsText };
 
 /** Bounds how many ID numbers one account can test for being registered. */
 const MAX_ID_LOOKUPS_PER_HOUR = 10;
 
-/** Without `details` the page asks for its photos. */
+const textSchema = z.object({ idNumber: z.string().max(40), birthDate: z.string().max(40) });
+
+/** `details` submits the form and `draft` saves its text. With neither, the page asks for its content. */
 const requestSchema = z.object({
   token: z.string(),
-  details: z.object({ idNumber: z.string().max(40), birthDate: z.string().max(40) }).nullish(),
+  details: textSchema.nullish(),
+  draft: textSchema.nullish(),
 });
 
 /** Serves the embedded eKYC page on GET, and answers its requests on POST. */
@@ -45,8 +53,14 @@ export async function answerPageRequest(
   if (!request || !user) {
     return { problem: 'Expired' };
   }
+  const draftRef = getIdDetailsDrafts(context.db).doc(user.id);
+  if (request.draft) {
+    await draftRef.set(request.draft);
+    return {};
+  }
   if (!request.details) {
-    return { photos: await readPhotos(context.db, user.id) };
+    const [photos, draft] = await Promise.all([readPhotos(context.db, user.id), draftRef.get()]);
+    return { photos, draft: draft.data() };
   }
   try {
     return await submitDetails(context, user.id, request.details);
@@ -61,7 +75,7 @@ export async function answerPageRequest(
 async function submitDetails(
   context: FunctionsContext,
   userId: string,
-  input: Record<keyof IdDetails, string>,
+  input: IdDetailsText,
 ): Promise<PageReply> {
   const parsed = parseIdDetails(input, context.clock.now());
   if ('problem' in parsed) {

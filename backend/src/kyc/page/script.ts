@@ -25,21 +25,49 @@ function showProblem(problem) {
   }
 }
 
-async function postRequest(details) {
-  const reply = await fetch(location.pathname, {
+function getFormText() {
+  return { idNumber: idNumber.value, birthDate: birthDate.value };
+}
+
+function postRequest(body) {
+  return fetch(location.pathname, {
     method: 'POST',
     headers: { 'content-type': 'application/json' },
-    body: JSON.stringify({ token, details }),
+    body: JSON.stringify({ token, ...body }),
   })
     .then(response => response.json())
     .catch(() => ({ problem: 'Failed' }));
-  showProblem(reply.problem);
-  return reply;
 }
 
-async function loadPhotos() {
-  const { photos } = await postRequest(null);
+let isSavingDraft = false;
+let hasUnsavedText = false;
+
+// One request at a time, so that older text never overwrites newer text.
+async function saveDraft() {
+  hasUnsavedText = true;
+  if (isSavingDraft) {
+    return;
+  }
+  isSavingDraft = true;
+  while (hasUnsavedText && !form.hidden) {
+    hasUnsavedText = false;
+    const { problem } = await postRequest({ draft: getFormText() });
+    // A submission also invalidates the token.
+    if (problem === 'Expired' && !submitButton.disabled && !form.hidden) {
+      showProblem(problem);
+    }
+  }
+  isSavingDraft = false;
+}
+
+async function loadForm() {
+  const { problem, photos, draft } = await postRequest({});
+  showProblem(problem);
   statusLine.textContent = '';
+  if (draft) {
+    idNumber.value = draft.idNumber;
+    birthDate.value = draft.birthDate;
+  }
   if (photos) {
     for (const image of document.images) {
       image.src = photos[image.id];
@@ -63,10 +91,14 @@ birthDate.addEventListener('input', () => {
   birthDate.value = birthDate.value.replace(/^(\d{2}|\d{2}\/\d{2})(\d)$/, '$1/$2');
 });
 
+form.addEventListener('input', saveDraft);
+window.addEventListener('online', saveDraft);
+
 form.addEventListener('submit', async event => {
   event.preventDefault();
   submitButton.disabled = true;
-  const { problem } = await postRequest({ idNumber: idNumber.value, birthDate: birthDate.value });
+  const { problem } = await postRequest({ details: getFormText() });
+  showProblem(problem);
   submitButton.disabled = false;
   if (!problem) {
     form.hidden = true;
@@ -74,5 +106,5 @@ form.addEventListener('submit', async event => {
   }
 });
 
-loadPhotos();
+loadForm();
 `;

@@ -22,7 +22,7 @@ export default function IdDetailsStep({ onBack, onRetake }: Props): ReactElement
   const { callFunction } = useApiClient();
   const [failedUrl, setFailedUrl] = useState<string | null>(null);
   const [isChoosingPhoto, setIsChoosingPhoto] = useState(false);
-  // A new URL reloads the page and clears what was typed, so only the user asks for one.
+  // A new URL reloads the page and interrupts typing, so only the user asks for one.
   const { data, isError, isFetching, refetch } = useQuery({
     queryKey: ['kycPageUrl'],
     queryFn: () => callFunction('createKycPageUrl', {}),

@@ -1,5 +1,5 @@
 import { phoneSchema, profileSchema } from '@phusa/core';
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useCallable } from '../../api/useCallable';
@@ -22,10 +22,16 @@ export default function RegisterScreen({
   const { t } = useTranslation('onboarding');
   const { locale } = useFormatters();
   const requestOtp = useCallable('requestOtp');
-  const form = useDraftForm('register', formSchema, {
-    ...EMPTY_PROFILE,
-    phone: route.params.phoneText,
-  });
+  const form = useDraftForm('register', formSchema, { ...EMPTY_PROFILE, phone: '' });
+  const { setValue } = form;
+  const { phoneText } = route.params;
+
+  // Set as an edit, so that the number typed on Welcome replaces the draft's and is saved with it.
+  useEffect(() => {
+    if (phoneText) {
+      setValue('phone', phoneText);
+    }
+  }, [phoneText, setValue]);
 
   const submit = form.handleSubmit(({ phone, ...profile }) =>
     requestOtp.mutate(
