@@ -9,6 +9,7 @@ const { values } = parseArgs({ options: { 'real-hours': { type: 'boolean', defau
 const ports = getConsecutivePorts(Number(process.env.PHUSA_PORT ?? DEFAULT_FIRST_PORT));
 
 console.log('Starting Phusa. This takes about half a minute.');
+process.once('SIGINT', () => console.log('\nStopping and saving the data.'));
 await runStack({
   ports,
   functionsMode: 'serial',

@@ -1,7 +1,8 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { createWriteStream } from 'node:fs';
-import { copyFile, writeFile } from 'node:fs/promises';
+import { copyFile, mkdtemp, rm, writeFile } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { createInterface } from 'node:readline';
 import { ROOT_DIRECTORY } from '../../scripts/bundleNodeEntry';
@@ -28,6 +29,9 @@ export async function startEmulators(
   options: EmulatorOptions,
 ): Promise<{ ready: Promise<void>; stop: () => Promise<void> }> {
   await writeProjectFiles(options);
+  // The export finds the emulators through a file in TMPDIR, which any other stack of the same
+  // project would overwrite or delete. `runDirectory` can be too long for the sockets kept there.
+  const temporaryDirectory = await mkdtemp(join(tmpdir(), 'phusa-'));
   const child = spawn('firebase', getArguments(options), {
     cwd: options.runDirectory,
     stdio: ['ignore', 'pipe', 'pipe'],
@@ -35,6 +39,7 @@ export async function startEmulators(
     detached: true,
     env: {
       ...process.env,
+      TMPDIR: temporaryDirectory,
       METADATA_SERVER_DETECTION: 'none',
       NO_UPDATE_NOTIFIER: '1',
       npm_config_offline: 'true',
@@ -58,14 +63,21 @@ export async function startEmulators(
         fail();
       } else if (line.includes('All emulators ready')) {
         resolve();
+      } else if (/Automatic export .* failed/.test(line)) {
+        console.error(`The data was not saved. See ${logPath}`);
       }
     });
     exit.then(fail, fail);
   });
 
   async function stop(): Promise<void> {
+    if (options.exportDirectory) {
+      // An export before the import has finished would replace the saved data with a part of it.
+      await Promise.allSettled([ready]);
+    }
     child.kill('SIGINT');
     await exit;
+    await rm(temporaryDirectory, { recursive: true, force: true });
   }
   return { ready, stop };
 }

@@ -14,7 +14,7 @@ import { watchFunctionsBundle } from './functionsBundle';
 import { assertPortsFree } from './ports';
 import { assertPrerequisites } from './prerequisites';
 import { startScheduler } from './scheduler';
-import { createShutdown } from './shutdown';
+import { createShutdown, type Shutdown } from './shutdown';
 import { StartupError } from './StartupError';
 import { startWebServer, type WebMode } from './webServer';
 
@@ -33,17 +33,17 @@ export type StackOptions = {
 
 /** Starts the whole system, and stops it when this process is told to. Exits on a failed start. */
 export async function runStack(options: StackOptions): Promise<void> {
-  const { addCleanup, shutDown } = createShutdown();
+  const shutdown = createShutdown();
   try {
-    await startServices(options, addCleanup);
+    await startServices(options, shutdown);
   } catch (error) {
-    await shutDown(error instanceof StartupError ? error.message : error);
+    await shutdown.shutDown(error instanceof StartupError ? error.message : error);
   }
 }
 
 async function startServices(
   options: StackOptions,
-  addCleanup: (cleanup: () => Promise<void>) => void,
+  { addCleanup, signal }: Shutdown,
 ): Promise<void> {
   const { ports, functionsMode, webMode, dataDirectory } = options;
   assertPrerequisites();
@@ -67,9 +67,17 @@ async function startServices(
     }
   }
   await Promise.all([emulators.ready, startWebServers()]);
+  signal.throwIfAborted();
 
   const context = createDevContext(ports);
-  await seedDatabase(context, options);
+  const seeding = seedDatabase(context, options);
+  // A shutdown waits for the seed, or the export would keep test logins that are only partly written.
+  addCleanup(async () => {
+    await Promise.allSettled([seeding]);
+  });
+  await seeding;
+  signal.throwIfAborted();
+
   const market = await startMarket(context, options);
   addCleanup(market.stop);
   const smsInbox = createSmsInbox(options.onSms);

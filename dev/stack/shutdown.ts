@@ -1,5 +1,7 @@
 export type Shutdown = {
   addCleanup: (cleanup: () => Promise<void>) => void;
+  /** Aborted when the shutdown begins. */
+  signal: AbortSignal;
   /** Runs the cleanups, newest first, then exits: with code 1 after printing `failure`, if given. */
   shutDown: (failure?: unknown) => Promise<never>;
 };
@@ -7,9 +9,11 @@ export type Shutdown = {
 /** Shuts down on a termination signal, or when the parent process closes the IPC channel. */
 export function createShutdown(): Shutdown {
   const cleanups: Array<() => Promise<void>> = [];
+  const abortController = new AbortController();
   let completion: Promise<never> | undefined;
 
   async function runCleanupsAndExit(failure: unknown): Promise<never> {
+    abortController.abort();
     if (failure) {
       console.error(failure);
     }
@@ -24,5 +28,9 @@ export function createShutdown(): Shutdown {
     process.on(event, () => shutDown());
   }
   process.on('uncaughtException', shutDown);
-  return { addCleanup: cleanup => cleanups.push(cleanup), shutDown };
+  return {
+    addCleanup: cleanup => cleanups.push(cleanup),
+    signal: abortController.signal,
+    shutDown,
+  };
 }
