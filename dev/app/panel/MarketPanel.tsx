@@ -12,6 +12,9 @@ const PRICE_MOVES = [
   { label: '+5%', percent: 5 },
 ];
 
+/** Arabica coffee, which the README trades. */
+const DEFAULT_PRODUCT_CODE = 'KCE';
+
 export default function MarketPanel(): ReactElement | null {
   const [selectedSymbol, setSelectedSymbol] = useState<string>();
   const { data: markets = [], refetch } = useQuery({
@@ -22,7 +25,10 @@ export default function MarketPanel(): ReactElement | null {
     mutationFn: (command: () => Promise<void>) => command(),
     onSettled: () => refetch(),
   });
-  const market = markets.find(({ symbol }) => symbol === selectedSymbol) ?? markets.at(0);
+  const market =
+    markets.find(({ symbol }) => symbol === selectedSymbol) ??
+    markets.find(({ symbol }) => symbol.startsWith(DEFAULT_PRODUCT_CODE)) ??
+    markets.at(0);
   if (!market) {
     return null;
   }

@@ -1,6 +1,7 @@
+import { getDeviceLocale } from '@phusa/core';
 import { type ReactElement, type ReactNode, useEffect } from 'react';
 import Overlay from '../components/auth/Overlay';
-import { getDeviceLocale, i18n } from '../i18n';
+import { i18n } from '../i18n';
 import AuthNavigator from '../navigation/AuthNavigator';
 import BiometricOfferScreen from '../screens/auth/BiometricOfferScreen';
 import LaunchScreen from '../screens/auth/LaunchScreen';

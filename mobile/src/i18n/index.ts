@@ -1,12 +1,7 @@
-import { formatVnd, type Locale } from '@phusa/core';
+import { formatVnd, getDeviceLocale, type Locale } from '@phusa/core';
 import { createInstance } from 'i18next';
 import { formatDateTime, formatTime } from './dates';
 import { getResources } from './resources';
-
-/** Vietnamese on a device set to Vietnamese, otherwise English. */
-export function getDeviceLocale(): Locale {
-  return Intl.DateTimeFormat().resolvedOptions().locale.startsWith('vi') ? 'vi' : 'en';
-}
 
 export const i18n = createInstance();
 
