@@ -13,7 +13,7 @@ export type MarginTerms = Pick<Order, 'symbol' | 'side' | 'type' | 'qty' | 'pric
 export type OrderMargin = {
   /** True if the order can only close lots, so that margin never blocks it. */
   isExit: boolean;
-  /** `qty` times the initial margin. Zero for an exit. */
+  /** The used margin that the order adds. Lots that close a position add none. */
   requiredMarginVnd: Vnd;
   feeVnd: Vnd;
   /** The loss between the book's price and the mark, if the order would fill at once. */
@@ -37,14 +37,15 @@ export function getOrderMargin(
   const feeVnd = qty * contract.feePerLotVnd;
   const spreadLossTicks = getSpreadLossTicks(terms, market.quotes.get(symbol));
   const spreadLossVnd = roundVnd(qty * spreadLossTicks * contract.tickValueVnd);
-  const { freeMarginVnd } = valueAccount(addOpenQty(account, terms, qty), market);
-  const freeMarginAfterVnd = freeMarginVnd - feeVnd - spreadLossVnd;
+  const valuationBefore = valueAccount(account, market);
+  const valuationAfter = valueAccount(addOpenQty(account, terms, qty), market);
+  const freeMarginAfterVnd = valuationAfter.freeMarginVnd - feeVnd - spreadLossVnd;
   return {
     isExit,
-    requiredMarginVnd: isExit ? 0 : qty * contract.initialMarginVnd,
+    requiredMarginVnd: valuationAfter.usedMarginVnd - valuationBefore.usedMarginVnd,
     feeVnd,
     spreadLossVnd,
-    freeMarginBeforeVnd: valueAccount(account, market).freeMarginVnd,
+    freeMarginBeforeVnd: valuationBefore.freeMarginVnd,
     freeMarginAfterVnd,
     shortfallVnd: isExit ? 0 : Math.max(0, -freeMarginAfterVnd),
   };
