@@ -156,7 +156,12 @@ describe('requests', () => {
     answerMessage(model, 'Rejected');
 
     expect(model.state.notices).toMatchObject([
-      { kind: 'OrderCancelled', orderId: 'a.stopLoss', reason: 'EntryEnded' },
+      {
+        kind: 'OrderCancelled',
+        orderId: 'a.stopLoss',
+        orderType: 'StopLoss',
+        reason: 'EntryEnded',
+      },
       { kind: 'OrderRejected', orderId: 'a' },
     ]);
     expect(model.state.account.usedMarginVnd).toBe(0);

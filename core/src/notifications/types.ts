@@ -1,7 +1,7 @@
-import type { OrderEndReason, OrderOrigin, Side } from '../orders';
+import type { OrderEndReason, OrderOrigin, OrderType, Side } from '../orders';
 import type { EpochMs, Lots, Ticks, Vnd } from '../units';
 
-type OrderReference = { orderId: string; symbol: string; side: Side };
+export type OrderReference = { orderId: string; orderType: OrderType; symbol: string; side: Side };
 
 export type InboxEvent =
   | (OrderReference & { kind: 'OrderFilled'; qty: Lots; price: Ticks })

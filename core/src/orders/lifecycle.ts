@@ -1,3 +1,4 @@
+import type { OrderReference } from '../notifications/types';
 import type { Lots } from '../units';
 import { type AccountDraft, addNotice, findOpenOrder, getOrder, updateOrder } from './draft';
 import { getLegId } from './legs';
@@ -18,12 +19,8 @@ export function applyOrderEvent(
   return updateOrder(draft, orderId, { ...changes, status });
 }
 
-export function getOrderReference({
-  id,
-  symbol,
-  side,
-}: Order): Pick<Order, 'symbol' | 'side'> & { orderId: string } {
-  return { orderId: id, symbol, side };
+export function getOrderReference({ id, type, symbol, side }: Order): OrderReference {
+  return { orderId: id, orderType: type, symbol, side };
 }
 
 export function listOpenLegs(draft: AccountDraft, parentId: string): Order[] {

@@ -24,6 +24,8 @@ export function useInboxMessage(): (item: InboxItem, contract?: Contract | null)
       return t('bodies.ExpiryWarning', { symbol, closeBy: item.closeBy });
     }
     const side = t(`common:sides.${item.side}`);
+    const type = t(`common:orderTypes.${item.orderType}`);
+    const order = t('orderName', { side, symbol, type });
     const formatLots = (count: number): string => t('common:lots', { count });
     switch (item.kind) {
       case 'OrderFilled':
@@ -31,13 +33,13 @@ export function useInboxMessage(): (item: InboxItem, contract?: Contract | null)
       case 'OrderRejected':
       case 'OrderCancelled': {
         const reason = t(`trade:endReasons.${item.reason}`);
-        return t('bodies.OrderEnded', { side, symbol, reason });
+        return t('bodies.OrderEnded', { order, reason });
       }
       case 'OrderShrunk':
-        return t('bodies.OrderShrunk', { side, symbol, lots: formatLots(item.openQty) });
+        return t('bodies.OrderShrunk', { order, lots: formatLots(item.openQty) });
       case 'AmendRejected':
       case 'CancelRejected':
-        return t(`bodies.${item.kind}`, { side, symbol });
+        return t(`bodies.${item.kind}`, { order });
       case 'ForcedClose':
         return t(`bodies.${item.origin}`, { symbol, lots: formatLots(item.qty) });
     }
