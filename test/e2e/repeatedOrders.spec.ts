@@ -1,12 +1,22 @@
 import { expect, test } from './support/fixtures';
-import { getButton, getConfirmButton, getField, signInToTicket } from './support/ticket';
+import { restartApp } from './support/signIn';
+import {
+  getButton,
+  getConfirmButton,
+  getField,
+  openTicket,
+  signInToTicket,
+} from './support/ticket';
 import { getCenter } from './support/touch';
 import { createTrader } from './support/trader';
 
 /** Confirms the ticket while the request is held up. Returns the function that delivers it late. */
 async function confirmWithoutReply(page, user) {
   await page.route('**/placeOrder', route => route.abort(), { times: 1 });
-  const [request] = await Promise.all([page.waitForRequest('**/placeOrder'), getConfirmButton(page).tap()]);
+  const [request] = await Promise.all([
+    page.waitForRequest('**/placeOrder'),
+    getConfirmButton(page).tap(),
+  ]);
   await expect(page.getByText('Checking your order')).toBeVisible();
   return () => user.call('placeOrder', request.postDataJSON().data);
 }
@@ -35,13 +45,15 @@ test('an order whose reply is lost is found and not doubled', async ({ page }) =
   expect(await trader.readOrders()).toHaveLength(1);
 });
 
-test('an order entered again in a new ticket is not doubled by the late request', async ({ page }) => {
+test('an order entered again after a restart is not doubled by the late request', async ({
+  page,
+}) => {
   const trader = await createTrader();
   await signInToTicket(page, trader);
   const deliverRequest = await confirmWithoutReply(page, trader.user);
 
-  await getButton(page, 'Back').tap();
-  await getButton(page, 'Buy').tap();
+  await restartApp(page);
+  await openTicket(page, trader.symbol);
   await getField(page, 'Lots').fill('2');
   await getConfirmButton(page).tap();
   await expect(page.getByTestId('position')).toContainText('Long 2 lots');
@@ -50,7 +62,9 @@ test('an order entered again in a new ticket is not doubled by the late request'
   expect(await trader.readOrders()).toMatchObject([{ qty: 2 }]);
 });
 
-test('a new ticket says that an order arrived after its own ticket was closed', async ({ page }) => {
+test('a new ticket says that an order arrived after its own ticket was closed', async ({
+  page,
+}) => {
   const trader = await createTrader();
   await signInToTicket(page, trader);
   const deliverRequest = await confirmWithoutReply(page, trader.user);

@@ -26,7 +26,8 @@ export type UnconfirmedOrderAction =
 
 export type UnconfirmedOrders = {
   entries: UnconfirmedOrder[];
-  dispatch: (action: UnconfirmedOrderAction) => void;
+  /** Updates `entries` at once, and resolves when they are saved on the device. Never rejects. */
+  dispatch: (action: UnconfirmedOrderAction) => Promise<void>;
 };
 
 export const [UnconfirmedOrdersContext, useUnconfirmedOrders] =

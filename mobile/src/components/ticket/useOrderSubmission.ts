@@ -43,7 +43,9 @@ export function useOrderSubmission({ symbol, command, onPlaced }: Options): Orde
   const entry = entries.find(other => other.id === id);
 
   const mutation = useTradeMutation(async (input: OrderInput, callFunction) => {
-    dispatch({ type: 'sent', id, order: { command, symbol, side: input.side, qty: input.qty } });
+    const { side, qty } = input;
+    // The id is saved before the request is sent, in case the app is killed in between.
+    await dispatch({ type: 'sent', id, order: { command, symbol, side, qty } });
     try {
       const order = await sendOrderCommand(command, { ...input, id }, callFunction);
       dispatch({ type: 'placed', id, order });
@@ -74,7 +76,7 @@ export function useOrderSubmission({ symbol, command, onPlaced }: Options): Orde
 
   const refusal = mutation.error instanceof Refusal ? mutation.error : null;
   const hasTimedOut = mutation.isError && !refusal;
-const ownEntry = isOnlySender && !hasTimedOut ? entry : null;
+  const ownEntry = isOnlySender && !hasTimedOut ? entry : null;
   return {
     submitOrder(input) {
       Keyboard.dismiss();

@@ -12,7 +12,7 @@ export default function UnconfirmedOrderNotice({ entry, canStopChecking }: Props
   const getErrorMessage = useErrorMessage();
   const { side, qty, symbol } = entry.placedOrder ?? entry;
   const order = `${t(`common:sides.${side}`)} ${t('common:lots', { count: qty })} ${symbol}`;
-  const dismissEntry = (): void => dispatch({ type: 'dismissed', id: entry.id });
+  const dismissEntry = (): Promise<void> => dispatch({ type: 'dismissed', id: entry.id });
   const dismissAction = { label: t('common:dismiss'), onPress: dismissEntry };
 
   if (entry.placedOrder) {

@@ -1,24 +1,40 @@
-import { type ReactElement, type ReactNode, useEffect, useMemo, useReducer } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useMemo } from 'react';
 import { getCommandOrderStream } from '../../api/orders';
+import { useDevice } from '../../store/platform';
 import { useUser } from '../../store/session';
 import {
   isOutcomeUnknown,
-  reduceUnconfirmedOrders,
   UnconfirmedOrdersContext,
   useUnconfirmedOrders,
 } from '../../store/unconfirmedOrders';
+import { createUnconfirmedOrderStore } from '../../store/unconfirmedOrderStore';
+import { useObservable } from '../../store/useObservable';
 import { useStream } from '../../store/useStream';
 
 type Props = { children: ReactNode };
 
 /** Sits above the navigator, so that the check on an order continues after its ticket is closed. */
-export default function UnconfirmedOrdersProvider({ children }: Props): ReactElement {
-  const [entries, dispatch] = useReducer(reduceUnconfirmedOrders, []);
-  const value = useMemo(() => ({ entries, dispatch }), [entries]);
+export default function UnconfirmedOrdersProvider({ children }: Props): ReactElement | null {
+  const userId = useUser().id;
+  const { reportError } = useDevice().crashReporter;
+  const store = useMemo(
+    () => createUnconfirmedOrderStore(userId, reportError),
+    [userId, reportError],
+  );
+  const entries = useObservable(store.entries);
+  const value = useMemo(() => entries && { entries, dispatch: store.dispatch }, [entries, store]);
+
+  useEffect(() => {
+    void store.restoreEntries();
+  }, [store]);
+
+  if (!value) {
+    return null;
+  }
   return (
     <UnconfirmedOrdersContext value={value}>
       {children}
-      {entries.filter(isOutcomeUnknown).map(({ id }) => (
+      {value.entries.filter(isOutcomeUnknown).map(({ id }) => (
         <OrderListener key={id} id={id} />
       ))}
     </UnconfirmedOrdersContext>
