@@ -6,9 +6,9 @@ import { enterPin, signIn } from './support/signIn';
 import { getButton, getConfirmButton, getField, openTradeSegment } from './support/ticket';
 import { createTrader } from './support/trader';
 
-/** Buys two lots at 187.00 and shows the position. */
-async function openLongPosition(page, trader) {
-  await trader.placeOrder({ qty: 2 });
+/** Buys `qty` lots at 187.00 and shows the position. */
+async function openLongPosition(page, trader, qty = 2) {
+  await trader.placeOrder({ qty });
   await signIn(page, trader.user);
   await openTradeSegment(page, 'Positions');
 }
@@ -87,6 +87,19 @@ test('Reverse opens a ticket that turns a long into a short', async ({ page }) =
   await getConfirmButton(page).tap();
 
   await expect(page.getByTestId('position')).toContainText('Short 2 lots');
+});
+
+test('Reverse of 60 lots fills in the largest order and says how many lots remain', async ({
+  page,
+}) => {
+  const trader = await createTrader({ balanceVnd: 500_000_000 });
+  await openLongPosition(page, trader, 60);
+
+  await getButton(page, 'Reverse').tap();
+  await expect(page.getByText('To reach 120, order 20 more')).toBeVisible();
+  await getConfirmButton(page).tap();
+
+  await expect(page.getByTestId('position')).toContainText('Short 40 lots');
 });
 
 test('a Stop Loss added to a position protects its lots', async ({ page }) => {

@@ -9,6 +9,7 @@ import UnconfirmedOrderNotice from '../trade/UnconfirmedOrderNotice';
 import InsufficientMarginNotice from './InsufficientMarginNotice';
 import OrderSentence from './OrderSentence';
 import OrderWarnings from './OrderWarnings';
+import SplitOrderWarning from './SplitOrderWarning';
 import { useConnectionError } from './useConnectionError';
 import type { OrderSubmission } from './useOrderSubmission';
 import type { Ticket } from './useTicket';
@@ -22,16 +23,24 @@ export default function TicketFooter({ ticket, submission }: Props): ReactElemen
   const connectionError = useConnectionError(values.type);
   return (
     <>
-      <ScrollView keyboardShouldPersistTaps="handled" alwaysBounceVertical={false} persistentScrollbar contentContainerStyle={styles.messages}>
-{submission.earlierOrders.map(entry => <UnconfirmedOrderNotice key={entry.id} entry={entry} />)}
-      {connectionError ? (
-        <Notice tone="caution" message={connectionError} />
-      ) : (
-        <PreviewMessage ticket={ticket} isSending={submission.isBusy} />
-      )}
-      {refusal ? null : <ErrorNotice error={submission.refusal} />}
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        alwaysBounceVertical={false}
+        persistentScrollbar
+        contentContainerStyle={styles.messages}
+      >
+        {submission.earlierOrders.map(entry => (
+          <UnconfirmedOrderNotice key={entry.id} entry={entry} />
+        ))}
+        {connectionError ? (
+          <Notice tone="caution" message={connectionError} />
+        ) : (
+          <PreviewMessage ticket={ticket} isSending={submission.isBusy} />
+        )}
+        {refusal ? null : <ErrorNotice error={submission.refusal} />}
       </ScrollView>
-<Button kind={values.side === 'Buy' ? 'buy' : 'sell'}
+      <Button
+        kind={values.side === 'Buy' ? 'buy' : 'sell'}
         label={t('confirm', { side: t(`common:sides.${values.side}`) })}
         isDisabled={!input || refusal !== null || connectionError !== null}
         isBusy={submission.isBusy}
@@ -66,6 +75,7 @@ function PreviewMessage({
     <>
       <OrderSentence terms={terms} contract={contract} quote={quote} />
       <OrderWarnings terms={terms} margin={margin} quote={quote} />
+      <SplitOrderWarning ticket={ticket} />
     </>
   );
 }

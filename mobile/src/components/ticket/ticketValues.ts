@@ -6,6 +6,7 @@ import {
   isExitOrder,
   isMarketOpen,
   type Locale,
+  MAX_ORDER_QTY,
   type OrderContext,
   type OrderInput,
   type Quote,
@@ -29,7 +30,8 @@ export function createTicketValues(
   { account, market }: OrderContext,
   locale: Locale,
 ): TicketValues {
-  const { symbol, side, qty = 1, price, stopLoss, takeProfit } = params;
+  const { symbol, side, price, stopLoss, takeProfit } = params;
+  const qty = Math.min(params.qty ?? 1, MAX_ORDER_QTY);
   const formatText = (ticks?: Ticks): string => formatPriceText(ticks, contract, locale);
   const defaultType = price === undefined && isMarketOpen(market, symbol) ? 'Market' : 'Limit';
   const type = params.type ?? defaultType;

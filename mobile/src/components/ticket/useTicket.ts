@@ -28,6 +28,7 @@ import {
 
 /** The ticket's form, its live preview, and the edits that change more than one field. */
 export type Ticket = OrderPreview & {
+  params: TicketParams;
   contract: Contract;
   context: OrderContext;
   quote: Quote | undefined;
@@ -64,6 +65,7 @@ export function useTicket(params: TicketParams, contract: Contract, context: Ord
 
   return {
     ...(input ? previewOrder(input, context) : NO_PREVIEW),
+    params,
     contract,
     context,
     quote,

@@ -3,7 +3,7 @@ export const en = {
   orderType: 'Order type',
   price: 'Price',
   marketPrice: 'Best on offer',
-marketPriceHint: 'Fills at once, and the price is not guaranteed',
+  marketPriceHint: 'Fills at once, and the price is not guaranteed',
   trigger: 'Trigger price',
   trailDistance: 'Trail (ticks)',
   trailHint: '{{distance}} from the best price reached',
@@ -32,7 +32,7 @@ marketPriceHint: 'Fills at once, and the price is not guaranteed',
   confirm: 'Confirm {{side}}',
   sentence: {
     incomplete: 'Complete the order to see what will happen.',
-reduceOnly: 'Reduce only: {{sentence}}',
+    reduceOnly: 'Reduce only: {{sentence}}',
     market: '{{side}} {{lots}} now, at about {{price}}.',
     limit: {
       Buy: 'Buy {{lots}} at {{price}} or lower, {{validity}}.',
@@ -49,6 +49,8 @@ reduceOnly: 'Reduce only: {{sentence}}',
   warnings: {
     marketable: 'This price crosses the market, so the order fills at once.',
     largeOrder: 'This order takes more than half of your free margin.',
+    splitOrder:
+      'One order takes at most {{maxQty}} lots. To reach {{totalQty}}, order {{remainingQty}} more after this one.',
     sessionClosed: 'The market is closed. This order waits for the next session.',
   },
   blocked: {
@@ -85,7 +87,7 @@ export const vi: typeof en = {
   orderType: 'Loại lệnh',
   price: 'Giá đặt',
   marketPrice: 'Giá tốt nhất',
-marketPriceHint: 'Khớp ngay, giá khớp không được bảo đảm',
+  marketPriceHint: 'Khớp ngay, giá khớp không được bảo đảm',
   trigger: 'Giá kích hoạt',
   trailDistance: 'Khoảng bám (bước giá)',
   trailHint: 'Cách mức giá tốt nhất {{distance}}',
@@ -114,7 +116,7 @@ marketPriceHint: 'Khớp ngay, giá khớp không được bảo đảm',
   confirm: 'Xác nhận {{side}}',
   sentence: {
     incomplete: 'Hãy nhập đủ thông tin để xem trước lệnh.',
-reduceOnly: 'Chỉ giảm vị thế: {{sentence}}',
+    reduceOnly: 'Chỉ giảm vị thế: {{sentence}}',
     market: '{{side}} ngay {{lots}} ở giá khoảng {{price}}.',
     limit: {
       Buy: 'Mua {{lots}} ở giá {{price}} hoặc thấp hơn, {{validity}}.',
@@ -131,6 +133,8 @@ reduceOnly: 'Chỉ giảm vị thế: {{sentence}}',
   warnings: {
     marketable: 'Giá đặt đã chạm giá thị trường nên lệnh sẽ khớp ngay.',
     largeOrder: 'Lệnh này dùng hơn một nửa ký quỹ khả dụng của bạn.',
+    splitOrder:
+      'Mỗi lệnh tối đa {{maxQty}} lot. Để đủ {{totalQty}} lot, hãy đặt thêm {{remainingQty}} lot sau lệnh này.',
     sessionClosed: 'Thị trường đang đóng cửa. Lệnh sẽ chờ phiên kế tiếp.',
   },
   blocked: {
