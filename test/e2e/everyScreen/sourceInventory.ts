@@ -23,7 +23,9 @@ function listRouteNames(path) {
 
 /** Lists the routes, and the screens that the session shows outside a navigator. */
 export function listScreenNames() {
-  const fileNames = listComponentPaths().flatMap(path => path.match(/(\w+)Screen\.tsx$/)?.[1] ?? []);
+  const fileNames = listComponentPaths().flatMap(
+    path => path.match(/(\w+)Screen\.tsx$/)?.[1] ?? [],
+  );
   const names = new Set([...ROUTE_FILES.flatMap(listRouteNames), ...fileNames]);
   return [...names].filter(name => name !== 'Tabs').sort();
 }
@@ -31,8 +33,8 @@ export function listScreenNames() {
 /** Lists the base names of the modules that render a sheet. */
 export function listSheetModules() {
   return listComponentPaths()
-    .filter(path => /<(Confirm)?Sheet\b/.test(readSource(path)))
+    .filter(path => /<(ConfirmSheet|Sheet|SheetFrame)\b/.test(readSource(path)))
     .map(path => basename(path, '.tsx'))
-    .filter(name => name !== 'ConfirmSheet')
+    .filter(name => name !== 'ConfirmSheet' && name !== 'Sheet')
     .sort();
 }

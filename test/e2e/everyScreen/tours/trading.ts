@@ -57,10 +57,11 @@ export const tradingTour: Tour = {
     },
     {
       screen: 'Chart',
-      async open({ page, goBack, tapButton }) {
+      async open({ page, t, goBack, tapButton }) {
         await goBack();
         await tapButton('contract:tools.chart');
-        await page.getByRole('slider').waitFor();
+        // The leg of the unfilled entry is labelled with the lots that it will protect.
+        await page.getByText(`${t('sides.Sell')} 10 SL`).waitFor();
       },
       landmark: 'chart:indicators.title',
     },
@@ -86,7 +87,8 @@ export const tradingTour: Tour = {
       landmark: 'trade:order.swipeHint',
     },
     {
-      sheet: 'AmendSheet',
+      sheet: 'OrderSheet',
+      state: 'amendment',
       open: ({ tapRow }) => tapRow('orderTypes.Limit'),
       landmark: 'trade:order.amendTitle',
       action: 'trade:order.saveChanges',
@@ -135,8 +137,8 @@ export const tradingTour: Tour = {
       state: 'margin call',
       async open(_driver, { user, contract }) {
         await user.call('cancelAllOrders', {});
-await drainGateway();
-await setMarket(contract, { bid: 180.6, ask: 180.65, last: 180.6 });
+        await drainGateway();
+        await setMarket(contract, { bid: 180.6, ask: 180.65, last: 180.6 });
       },
       landmark: 'trade:position.marginCallReached',
     },
