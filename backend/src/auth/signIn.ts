@@ -3,9 +3,8 @@ import {
   createUser,
   type Locale,
   MINUTE_MS,
-  normalizePhone,
   OTP_LIFETIME_MS,
-  Refusal,
+  requirePhone,
   type User,
 } from '@phusa/core';
 import type { FunctionsContext } from '../context';
@@ -57,11 +56,7 @@ export const verifyOtp: Handler<'verifyOtp'> = async (context, _caller, request)
 };
 
 function getSignInSubject(phoneText: string): OtpSubject {
-  const phone = normalizePhone(phoneText);
-  if (!phone) {
-    throw new Refusal('InvalidPhone');
-  }
-  return { phone, purpose: 'signIn', payload: '' };
+  return { phone: requirePhone(phoneText), purpose: 'signIn', payload: '' };
 }
 
 /** Returns the id of the Auth record of `phone`, created if need be, and the user stored under it. */

@@ -1,7 +1,7 @@
 import { type BankLink, type CallableName, Refusal, type User } from '@phusa/core';
 import type { FunctionsContext } from '../context';
 import type { Handler } from '../functions/types';
-import { writeAuditEntry } from '../staff/audit';
+import { auditViewing, writeAuditEntry } from '../staff/audit';
 import { getBankLinks } from '../store/collections';
 import { retryOnConflict } from '../store/retryOnConflict';
 import { readBankAccount } from './bankAccounts';
@@ -12,15 +12,11 @@ type Decision = { action: CallableName; linkId: string; changes: Partial<BankLin
 export const getBankLinkAccount: Handler<'getBankLinkAccount'> = async (context, staff, { id }) => {
   assertReviewable(staff, (await getBankLinks(context.db).doc(id).get()).data());
   const bankAccount = await readBankAccount(context.db, id);
-  const batch = context.db.batch();
-  writeAuditEntry(context, batch, {
+  await auditViewing(context, {
     actorId: staff.id,
     action: 'getBankLinkAccount',
     target: `bankLinks/${id}`,
-    before: null,
-    after: null,
   });
-  await batch.commit();
   return bankAccount;
 };
 

@@ -10,6 +10,7 @@ import type { DocumentReference, Firestore, WriteBatch } from 'firebase-admin/fi
 import { createKeyedHash } from '../auth/keyedHash';
 import type { FunctionsContext } from '../context';
 import { defineCollection } from '../store/defineCollection';
+import { readRequiredDocument } from '../store/readRequiredDocument';
 
 type KycPhoto = { jpeg: Buffer };
 
@@ -38,14 +39,14 @@ export function getPhotoRef(
 
 export async function readPhotos(db: Firestore, userId: string): Promise<KycPhotos> {
   const entries = KYC_PHOTO_KINDS.map(async kind => {
-    const { jpeg } = await readRequired(getPhotoRef(db, userId, kind));
+    const { jpeg } = await readRequiredDocument(getPhotoRef(db, userId, kind));
     return [kind, `data:image/jpeg;base64,${jpeg.toString('base64')}`];
   });
   return Object.fromEntries(await Promise.all(entries));
 }
 
 export function readIdDetails(db: Firestore, userId: string): Promise<IdDetails> {
-  return readRequired(getIdDetails(db).doc(userId));
+  return readRequiredDocument(getIdDetails(db).doc(userId));
 }
 
 export function deleteKycDocuments(db: Firestore, batch: WriteBatch, userId: string): void {
@@ -88,12 +89,4 @@ function getClaimRef(
   idNumber: string,
 ): DocumentReference<IdNumberClaim> {
   return getIdNumberClaims(db).doc(createKeyedHash(config, ['idNumber', idNumber]));
-}
-
-async function readRequired<Document>(ref: DocumentReference<Document>): Promise<Document> {
-  const document = (await ref.get()).data();
-  if (!document) {
-    throw new Refusal('NotFound');
-  }
-  return document;
 }

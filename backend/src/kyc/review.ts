@@ -2,7 +2,7 @@ import { EMPTY_APPLICATION, type EpochMs, Refusal, type User } from '@phusa/core
 import { updateUser } from '../auth/updateUser';
 import { deleteBankLinks } from '../bankLinks/bankAccounts';
 import type { Handler } from '../functions/types';
-import { writeAuditEntry } from '../staff/audit';
+import { auditViewing, writeAuditEntry } from '../staff/audit';
 import { getUsers } from '../store/collections';
 import { readIdDetails, readPhotos, releaseIdNumber } from './documents';
 
@@ -13,15 +13,11 @@ export const getKycDocuments: Handler<'getKycDocuments'> = async (context, staff
     throw new Refusal('NotFound');
   }
   const [details, photos] = await Promise.all([readIdDetails(db, userId), readPhotos(db, userId)]);
-  const batch = db.batch();
-  writeAuditEntry(context, batch, {
+  await auditViewing(context, {
     actorId: staff.id,
     action: 'getKycDocuments',
     target: `users/${userId}`,
-    before: null,
-    after: null,
   });
-  await batch.commit();
   return { ...details, photos };
 };
 

@@ -1,4 +1,3 @@
-import { createHash } from 'node:crypto';
 import {
   type BankTransaction,
   createBankTransaction,
@@ -10,6 +9,7 @@ import {
 } from '@phusa/core';
 import type { Firestore } from 'firebase-admin/firestore';
 import { updateAccount } from '../accounts/updateAccount';
+import { createHashId } from '../common/hashes';
 import type { BackendContext } from '../context';
 import { getUsers } from '../store/collections';
 import { retryOnConflict } from '../store/retryOnConflict';
@@ -105,10 +105,10 @@ async function reconcileDuplicate(db: Firestore, delivered: BankTransaction): Pr
   const storedRef = getBankTransactions(db).doc(id);
   const stored = (await storedRef.get()).data() as BankTransaction;
   if (!isSameBankTransaction(stored, delivered)) {
-    const digest = createHash('sha256').update(`${amountVnd} ${postedAt} ${memo}`).digest('hex');
+    const digest = createHashId(`${amountVnd} ${postedAt} ${memo}`, 16);
     return queueForReview(db, {
       ...delivered,
-      id: `${id}.${digest.slice(0, 16)}`,
+      id: `${id}.${digest}`,
       reviewReason: 'PossibleDuplicate',
       duplicateOfId: id,
     });
