@@ -8,7 +8,7 @@ const ONE_LOT_AT_186 = { bid: 185.95, ask: 186, last: 186, size: 1 };
 /** Answers the one waiting message with a report of `kind`, in place of the exchange. */
 function answerMessage(model, kind) {
   const [{ request }] = model.wire.messages.splice(0);
-  model.review({ reports: [{ ...request, kind, reason: 'test' }] });
+  model.runReview({ reports: [{ ...request, kind, reason: 'test' }] });
 }
 
 describe('reports out of order', () => {
@@ -19,10 +19,10 @@ describe('reports out of order', () => {
     model.printMarket(ONE_LOT_AT_186);
     const [fill, cancelled] = model.takeReports();
 
-    model.review({ reports: [cancelled] });
+    model.runReview({ reports: [cancelled] });
     expect(model.state.account.usedMarginVnd).toBe(12_000_000);
 
-    model.review({ reports: [fill] });
+    model.runReview({ reports: [fill] });
     expect(model.state.orders.a).toMatchObject({ status: 'Cancelled', filledQty: 1 });
   });
 
@@ -41,7 +41,7 @@ describe('reports out of order', () => {
     model.printMarket({ bid: 188, ask: 188.05, last: 188, size: 1 });
     model.printMarket({ bid: 187, ask: 187.05, last: 187 });
 
-    model.settle(reports => reports.toReversed());
+    model.drainReports(reports => reports.toReversed());
 
     expect(model.getNetQty()).toBe(0);
     expect(model.state.orders.close).toMatchObject({ status: 'Filled', filledQty: 1 });
@@ -52,7 +52,7 @@ describe('reports out of order', () => {
     model.placeAndSettle(RESTING_BUY);
     model.amend({ id: 'a', price: 187, qty: 5 });
 
-    model.settle(reports => reports.toReversed());
+    model.drainReports(reports => reports.toReversed());
 
     expect(model.state.orders.a).toMatchObject({ status: 'Filled', qty: 5, price: 3740 });
   });
@@ -61,13 +61,13 @@ describe('reports out of order', () => {
     const model = createTradingModel();
     model.placeAndSettle({ ...RESTING_BUY, stopLoss: 185 });
     model.printMarket(ONE_LOT_AT_186);
-    model.settle();
+    model.drainReports();
     model.place({ id: 'close', side: 'Sell', qty: 1, reduceOnly: true });
-    model.review();
-    model.review({ reports: model.takeReports() });
+    model.runReview();
+    model.runReview({ reports: model.takeReports() });
 
     model.printMarket(ONE_LOT_AT_186);
-    model.settle();
+    model.drainReports();
 
     expect(model.listOpenOrders()).toMatchObject([{ id: 'a.stopLoss', isArmed: true, qty: 1 }]);
   });
@@ -76,7 +76,7 @@ describe('reports out of order', () => {
     const model = createTradingModel();
     model.placeAndSettle({ id: 'a', side: 'Buy', qty: 1 });
 
-    expect(model.review({ reports: model.reportHistory })).toMatchObject([{ kind: 'Fill' }]);
+    expect(model.runReview({ reports: model.reportHistory })).toMatchObject([{ kind: 'Fill' }]);
     expect(model.getNetQty()).toBe(1);
   });
 
@@ -87,7 +87,7 @@ describe('reports out of order', () => {
     model.clock.advance(DAY_MS);
     model.printMarket(ONE_LOT_AT_186);
 
-    model.settle(fills =>
+    model.drainReports(fills =>
       fills.map(fill => ({ ...fill, execution: { ...fill.execution, executionId: '1' } })),
     );
 
@@ -100,7 +100,7 @@ describe('requests', () => {
     const model = createTradingModel();
     model.placeAndSettle(RESTING_BUY);
     model.amend({ id: 'a', qty: 5 });
-    model.review();
+    model.runReview();
     model.cancel('a');
 
     expect(model.state.account.usedMarginVnd).toBe(20_000_000);
@@ -121,7 +121,7 @@ describe('requests', () => {
     const model = createTradingModel();
     model.placeAndSettle(RESTING_BUY);
     sendRequest(model);
-    model.review();
+    model.runReview();
 
     answerMessage(model, 'RequestRejected');
 
@@ -138,12 +138,12 @@ describe('requests', () => {
     const model = createTradingModel();
     model.placeAndSettle({ ...RESTING_BUY, timeInForce: 'Day' });
     model.clock.advance(DAY_MS);
-    model.review();
+    model.runReview();
     answerMessage(model, 'RequestRejected');
     expect(model.wire.messages).toEqual([]);
 
     model.requestStatuses();
-    model.settle();
+    model.drainReports();
 
     expect(model.state.orders.a).toMatchObject({ status: 'Cancelled', rejectReason: 'DayEnded' });
   });
@@ -151,7 +151,7 @@ describe('requests', () => {
   test('a rejected entry frees its margin and cancels its legs', () => {
     const model = createTradingModel();
     model.place({ ...RESTING_BUY, stopLoss: 185 });
-    model.review();
+    model.runReview();
 
     answerMessage(model, 'Rejected');
 
@@ -183,12 +183,12 @@ describe('requests', () => {
 
 describe('a claimed message that never reached the exchange', () => {
   function recoverFromLoss(model) {
-    model.review();
+    model.runReview();
     model.wire.messages.length = 0;
-    model.review();
+    model.runReview();
     expect(model.wire.messages, 'messages resent before a status request').toEqual([]);
     model.requestStatuses();
-    model.settle(reports => [...reports, ...reports]);
+    model.drainReports(reports => [...reports, ...reports]);
   }
 
   test('a Limit order is sent again, once', () => {
@@ -245,7 +245,7 @@ test.each([
   model.place({ id: 'a', side: 'Buy', qty: 1 });
   model.clock.advance(elapsedMs);
 
-  model.review({ connectedSince });
+  model.runReview({ connectedSince });
 
   expect(model.state.orders.a.status).toBe('Rejected');
   expect(model.wire.messages).toEqual([]);

@@ -1,5 +1,11 @@
 import { describe, expect, test } from 'vitest';
-import { getBoundedMarkPrice, getMarginCallPrice, MINUTE_MS, planLiquidation, SECOND_MS } from '../src';
+import {
+  getBoundedMarkPrice,
+  getMarginCallPrice,
+  MINUTE_MS,
+  planLiquidation,
+  SECOND_MS,
+} from '../src';
 import { buildContract, buildQuote } from './builders';
 import { createTradingModel } from './tradingModel';
 
@@ -8,7 +14,9 @@ const { symbol } = buildContract();
 function buildMarket(contracts, quoteOverrides = {}) {
   return {
     contracts: new Map(contracts.map(contract => [contract.symbol, contract])),
-    quotes: new Map(contracts.map(contract => [contract.symbol, buildQuote(quoteOverrides[contract.symbol])])),
+    quotes: new Map(
+      contracts.map(contract => [contract.symbol, buildQuote(quoteOverrides[contract.symbol])]),
+    ),
   };
 }
 
@@ -34,11 +42,16 @@ test.each([
 ])('with %d lots and %d đồng the margin call comes at %s', (netQty, balanceVnd, expectedPrice) => {
   const account = { balanceVnd, exposures: { [symbol]: buildExposure(netQty) } };
 
-  expect(getMarginCallPrice(account, symbol, buildMarket([buildContract()]), 1)).toBe(expectedPrice);
+  expect(getMarginCallPrice(account, symbol, buildMarket([buildContract()]), 1)).toBe(
+    expectedPrice,
+  );
 });
 
 describe('planLiquidation', () => {
-  const contracts = [buildContract({ symbol: 'SMALL' }), buildContract({ symbol: 'LARGE', maintenanceMarginVnd: 9_000_000 })];
+  const contracts = [
+    buildContract({ symbol: 'SMALL' }),
+    buildContract({ symbol: 'LARGE', maintenanceMarginVnd: 9_000_000 }),
+  ];
   const exposures = { SMALL: buildExposure(-4), LARGE: buildExposure(-2) };
 
   test.each([
@@ -69,7 +82,7 @@ describe('an account long 10 lots, at 100% at 186.50 and 50% at 185.75', () => {
   function tradeThrough(model, prices) {
     for (const price of prices) {
       printPrice(model, price);
-      model.settle();
+      model.drainReports();
     }
   }
 
@@ -91,7 +104,7 @@ describe('an account long 10 lots, at 100% at 186.50 and 50% at 185.75', () => {
     tradeThrough(model, [186.45, 186.5]);
 
     model.clock.advance(15 * MINUTE_MS);
-    model.settle();
+    model.drainReports();
 
     expect(model.state.account.marginCallSince).toBeNull();
   });
@@ -101,7 +114,10 @@ describe('an account long 10 lots, at 100% at 186.50 and 50% at 185.75', () => {
 
     tradeThrough(model, [185.6, 184.7]);
 
-    expect(model.listNotices('ForcedClose')).toMatchObject([{ isSmsPending: true }, { isSmsPending: false }]);
+    expect(model.listNotices('ForcedClose')).toMatchObject([
+      { isSmsPending: true },
+      { isSmsPending: false },
+    ]);
   });
 
   test.each([
@@ -113,7 +129,7 @@ describe('an account long 10 lots, at 100% at 186.50 and 50% at 185.75', () => {
     printPrice(model, 185);
 
     interruptMarket(model.exchange);
-    model.settle();
+    model.drainReports();
 
     expect(model.listNotices('ForcedClose')).toEqual([]);
   });
@@ -121,7 +137,7 @@ describe('an account long 10 lots, at 100% at 186.50 and 50% at 185.75', () => {
   test('the client cannot cancel a liquidation order', () => {
     const model = openLong();
     printPrice(model, 185);
-    model.review({ isRiskCheckDue: true });
+    model.runReview({ isRiskCheckDue: true });
 
     expect(() => model.cancel(model.listOpenOrders()[0].id)).toThrow('Forbidden');
   });
@@ -129,16 +145,16 @@ describe('an account long 10 lots, at 100% at 186.50 and 50% at 185.75', () => {
   test('a rejected liquidation is tried again after ten seconds', () => {
     const model = openLong();
     printPrice(model, 185);
-    model.review({ isRiskCheckDue: true });
+    model.runReview({ isRiskCheckDue: true });
     model.exchange.setHalted(symbol, true);
-    model.settle();
+    model.drainReports();
     model.exchange.setHalted(symbol, false);
 
-    model.settle();
+    model.drainReports();
     expect(model.getNetQty()).toBe(10);
 
     model.clock.advance(10 * SECOND_MS);
-    model.settle();
+    model.drainReports();
     expect(model.getNetQty()).toBe(0);
   });
 });

@@ -37,7 +37,7 @@ function buildContext({
   };
 }
 
-function preview(input, situation) {
+function previewTestOrder(input, situation) {
   return previewOrder(
     { symbol, side: 'Buy', type: 'Market', qty: 1, ...input },
     buildContext(situation),
@@ -66,7 +66,7 @@ test.each([
   [{ side: 'Sell', takeProfit: 187.05 }, 'WrongSide', 'takeProfit'],
   [{ type: 'TrailingStop', trailDistance: 1, takeProfit: 188 }, 'WrongSide', 'takeProfit'],
 ])('%j is refused with %s on %s', (input, code, field) => {
-  expect(preview(input).refusal).toMatchObject({ code, details: { field } });
+  expect(previewTestOrder(input).refusal).toMatchObject({ code, details: { field } });
 });
 
 const LIMIT = { type: 'Limit', price: 186 };
@@ -115,7 +115,7 @@ test.each([
   ['an order beyond the limit on open orders', LIMIT, FULL, 'TooManyOpenOrders'],
   ['closing at the limit on open orders', { side: 'Sell', reduceOnly: true }, FULL, null],
 ])('%s', (_title, input, situation, expectedCode) => {
-  expect(preview(input, situation).refusal?.code ?? null).toBe(expectedCode);
+  expect(previewTestOrder(input, situation).refusal?.code ?? null).toBe(expectedCode);
 });
 
 test.each([
@@ -123,13 +123,13 @@ test.each([
   ['reverses a long of 2', 4, 0],
   ['turns a long of 2 into a short of 3', 5, 4_000_000],
 ])('the required margin of a Sell that %s', (_title, qty, expectedVnd) => {
-  const { margin } = preview({ side: 'Sell', qty }, { exposure: LONG_TWO });
+  const { margin } = previewTestOrder({ side: 'Sell', qty }, { exposure: LONG_TWO });
 
   expect(margin.requiredMarginVnd).toBe(expectedVnd);
 });
 
 test('a refusal for margin carries the shortfall and keeps the figures', () => {
-  const { margin, refusal } = preview(
+  const { margin, refusal } = previewTestOrder(
     { qty: 3 },
     { contract: { feePerLotVnd: 50_000 }, quote: { ask: 3742 } },
   );

@@ -1,5 +1,10 @@
 import { describe, expect, test } from 'vitest';
-import { createCancelAllCommand, createCloseCommand, createProtectCommand, listOrderIdsWrittenSince } from '../src';
+import {
+  createCancelAllCommand,
+  createCloseCommand,
+  createProtectCommand,
+  listOrderIdsWrittenSince,
+} from '../src';
 import { buildContract } from './builders';
 import { createTradingModel } from './tradingModel';
 
@@ -17,7 +22,7 @@ describe('closePosition', () => {
     const model = openLongOf130();
 
     const orders = model.runCommand(createCloseCommand({ id: 'c', symbol, qty: 130 }));
-    model.settle();
+    model.drainReports();
 
     expect(orders.map(order => order.qty)).toEqual([100, 30]);
     expect(model.getNetQty()).toBe(0);
@@ -27,15 +32,17 @@ describe('closePosition', () => {
     const model = openLongOf130();
     const command = createCloseCommand({ id: 'c', symbol, qty: 10 });
     model.runCommand(command);
-    model.settle();
+    model.drainReports();
 
     expect(model.runCommand(command)).toMatchObject([{ status: 'Filled' }]);
-    model.settle();
+    model.drainReports();
     expect(model.getNetQty()).toBe(120);
   });
 
   test('places a Limit order when given a price', () => {
-    const orders = openLongOf130().runCommand(createCloseCommand({ id: 'c', symbol, qty: 1, price: 188 }));
+    const orders = openLongOf130().runCommand(
+      createCloseCommand({ id: 'c', symbol, qty: 1, price: 188 }),
+    );
 
     expect(orders).toMatchObject([{ type: 'Limit', side: 'Sell', price: 3760, reduceOnly: true }]);
   });
@@ -45,17 +52,20 @@ describe('closePosition', () => {
     [0, 'InvalidOrder'],
     [1e12, 'InvalidOrder'],
   ])('refuses %d lots with %s', (qty, code) => {
-    expect(() => openLongOf130().runCommand(createCloseCommand({ id: 'c', symbol, qty }))).toThrow(code);
+    expect(() => openLongOf130().runCommand(createCloseCommand({ id: 'c', symbol, qty }))).toThrow(
+      code,
+    );
   });
 });
 
 describe('protectPosition', () => {
-  const protect = (model, request) => model.runCommand(createProtectCommand({ id: 'p', symbol, ...request }));
+  const protectPosition = (model, request) =>
+    model.runCommand(createProtectCommand({ id: 'p', symbol, ...request }));
 
   test('replaces the legs with pairs that cover every lot', () => {
     const model = openLongOf130();
 
-    protect(model, { stopLoss: 186, takeProfit: 188 });
+    protectPosition(model, { stopLoss: 186, takeProfit: 188 });
 
     expect(model.listOpenOrders().map(({ type, qty }) => [type, qty])).toEqual([
       ['StopLoss', 100],
@@ -67,19 +77,30 @@ describe('protectPosition', () => {
 
   test('its pairs close the position and leave no order', () => {
     const model = openLongOf130();
-    protect(model, { stopLoss: 186, takeProfit: 188 });
+    protectPosition(model, { stopLoss: 186, takeProfit: 188 });
 
     model.printMarket({ bid: 188, ask: 188.05, last: 188 });
-    model.settle();
+    model.drainReports();
 
-    expect(model.state.account).toMatchObject({ exposures: {}, openOrderCount: 0, balanceVnd: 2_260_000_000 });
+    expect(model.state.account).toMatchObject({
+      exposures: {},
+      openOrderCount: 0,
+      balanceVnd: 2_260_000_000,
+    });
   });
 
   test('with no prices removes the legs and leaves a trailing stop', () => {
     const model = openLongOf130();
-    model.place({ id: 'trail', side: 'Sell', type: 'TrailingStop', qty: 1, trailDistance: 1, reduceOnly: true });
+    model.place({
+      id: 'trail',
+      side: 'Sell',
+      type: 'TrailingStop',
+      qty: 1,
+      trailDistance: 1,
+      reduceOnly: true,
+    });
 
-    protect(model, {});
+    protectPosition(model, {});
 
     expect(model.listOpenOrders()).toMatchObject([{ id: 'trail' }]);
   });
@@ -88,7 +109,9 @@ describe('protectPosition', () => {
     [{ stopLoss: 188 }, 'WrongSide', 'stopLoss'],
     [{ stopLoss: 186, takeProfit: 188.01 }, 'OffTick', 'takeProfit'],
   ])('refuses %j with %s on %s', (request, code, field) => {
-    expect(() => protect(openLongOf130(), request)).toThrow(expect.objectContaining({ code, details: { field } }));
+    expect(() => protectPosition(openLongOf130(), request)).toThrow(
+      expect.objectContaining({ code, details: { field } }),
+    );
   });
 });
 
@@ -97,7 +120,7 @@ test('cancelAllOrders cancels resting and conditional orders', () => {
   model.placeAndSettle({ id: 'c', side: 'Buy', type: 'Limit', qty: 1, price: 186 });
 
   expect(model.runCommand(createCancelAllCommand())).toEqual({ orderCount: 2 });
-  model.settle();
+  model.drainReports();
   expect(model.listOpenOrders()).toEqual([]);
 });
 

@@ -29,7 +29,10 @@ const SEND_METHODS = { New: 'sendOrder', Replace: 'replaceOrder', Cancel: 'cance
  * Messages and reports wait in `wire` until `settle`, so a test can reorder, repeat or drop them.
  * Every market starts at 186.95 / 187.00, and `symbol` defaults to the first contract's.
  */
-export function createTradingModel({ balanceVnd = 50_000_000, contracts = [buildContract()] } = {}) {
+export function createTradingModel({
+  balanceVnd = 50_000_000,
+  contracts = [buildContract()],
+} = {}) {
   const clock = createMovableClock(START_TIME);
   const exchange = createSimulatedExchange({ clock });
   const client = exchange.createClient();
@@ -42,7 +45,13 @@ export function createTradingModel({ balanceVnd = 50_000_000, contracts = [build
     symbol: null,
     createdAt: START_TIME,
   });
-  const state = { account: deposit.account, orders: {}, ledger: [deposit.entry], fills: [], notices: [] };
+  const state = {
+    account: deposit.account,
+    orders: {},
+    ledger: [deposit.entry],
+    fills: [],
+    notices: [],
+  };
   const wire = { messages: [], reports: [] };
   const reportHistory = [];
   let claimCount = 0;
@@ -62,7 +71,7 @@ export function createTradingModel({ balanceVnd = 50_000_000, contracts = [build
     return buildQuote({ symbol, ...book, last, isSessionOpen, isHalted, isFeedFresh: !isFeedCut });
   }
 
-  function decide(applyRule) {
+  function commitDecision(applyRule) {
     const quotes = new Map(contracts.map(({ symbol }) => [symbol, getQuote(symbol)]));
     const market = { contracts: contractsBySymbol, quotes };
     const draft = createDraft(state.account, Object.values(state.orders), market, clock.now());
@@ -77,16 +86,23 @@ export function createTradingModel({ balanceVnd = 50_000_000, contracts = [build
     return result;
   }
 
-  function review({ reports = [], hits = [], isRiskCheckDue = false, connectedSince = START_TIME } = {}) {
-    return decide(draft =>
+  function runReview({
+    reports = [],
+    hits = [],
+    isRiskCheckDue = false,
+    connectedSince = START_TIME,
+  } = {}) {
+    return commitDecision(draft =>
       reviewAccount(
         draft,
         { reports, hits, isRiskCheckDue },
         {
           riskSettings: DEFAULT_RISK_SETTINGS,
           connectedSince,
-          getTradingDay: (symbol, time) => exchange.calendar(contractsBySymbol.get(symbol), time).tradingDay,
-          createExchangeOrderId: () => String((claimCount += 1)).padStart(EXCHANGE_ORDER_ID_LENGTH, 'X'),
+          getTradingDay: (symbol, time) =>
+            exchange.calendar(contractsBySymbol.get(symbol), time).tradingDay,
+          createExchangeOrderId: () =>
+            String((claimCount += 1)).padStart(EXCHANGE_ORDER_ID_LENGTH, 'X'),
         },
       ),
     );
@@ -99,10 +115,10 @@ export function createTradingModel({ balanceVnd = 50_000_000, contracts = [build
   }
 
   /** Reviews until nothing is on the wire. `arrange` may reorder or repeat each wave of reports. */
-  function settle(arrange = reports => reports) {
+  function drainReports(arrange = reports => reports) {
     do {
-      arrange(takeReports()).forEach(report => review({ reports: [report] }));
-      review({ isRiskCheckDue: true });
+      arrange(takeReports()).forEach(report => runReview({ reports: [report] }));
+      runReview({ isRiskCheckDue: true });
     } while (wire.messages.length > 0);
   }
 
@@ -110,14 +126,18 @@ export function createTradingModel({ balanceVnd = 50_000_000, contracts = [build
   function printMarket(step, symbol = defaultSymbol) {
     exchange.setMarket(symbol, convertMarketStep(contractsBySymbol.get(symbol), step));
     const price = exchange.getMarket(symbol).last;
-    const watchingOrders = listOpenOrders().filter(order => order.symbol === symbol && isWatchingTrades(order));
-    review({ hits: watchingOrders.map(({ id }) => ({ orderId: id, price, trailPeak: price })) });
+    const watchingOrders = listOpenOrders().filter(
+      order => order.symbol === symbol && isWatchingTrades(order),
+    );
+    runReview({ hits: watchingOrders.map(({ id }) => ({ orderId: id, price, trailPeak: price })) });
   }
 
   const listOpenOrders = () => Object.values(state.orders).filter(isOpenOrder);
-  const runCommand = command => decide(draft => command.apply(draft, { kycState: 'Active' }));
+  const runCommand = command =>
+    commitDecision(draft => command.apply(draft, { kycState: 'Active' }));
   const actions = {
-    place: request => runCommand(createPlaceCommand({ symbol: defaultSymbol, type: 'Market', ...request })),
+    place: request =>
+      runCommand(createPlaceCommand({ symbol: defaultSymbol, type: 'Market', ...request })),
     amend: request => runCommand(createAmendCommand(request)),
     cancel: orderId => runCommand(createCancelCommand(orderId)),
   };
@@ -131,17 +151,20 @@ export function createTradingModel({ balanceVnd = 50_000_000, contracts = [build
     clock,
     exchange,
     runCommand,
-    review,
+    runReview,
     takeReports,
-    settle,
+    drainReports,
     printMarket,
     listOpenOrders,
     placeAndSettle(request) {
       actions.place(request);
-      settle();
+      drainReports();
     },
     requestStatuses() {
-      listOpenOrders().filter(isClaimed).flatMap(listStatusRequests).forEach(client.requestOrderStatus);
+      listOpenOrders()
+        .filter(isClaimed)
+        .flatMap(listStatusRequests)
+        .forEach(client.requestOrderStatus);
     },
     getNetQty: (symbol = defaultSymbol) => getExposure(state.account, symbol).netQty,
     listNotices: kind => state.notices.filter(notice => notice.kind === kind),

@@ -41,7 +41,7 @@ test.each([
       model.placeAndSettle({ id: 'first', side: 'Buy', qty: 6 });
       for (const [index, step] of steps.entries()) {
         runStep(model, step, index);
-        model.settle(reports => shuffleWithRepeats(reports, ranks));
+        model.drainReports(reports => shuffleWithRepeats(reports, ranks));
         assertAccountInvariants(getRecords(model));
       }
       assertReduceOnlyNeverOpened(getRecords(model));
@@ -56,13 +56,13 @@ test('when the client acts ahead of late reports and restarts lose messages, the
     let lateReports = [];
     for (const [index, step] of steps.entries()) {
       runStep(model, step, index);
-      lateReports = shuffle([...lateReports, ...model.takeReports()], ranks);
-      model.review({ reports: lateReports.splice(0, ranks[index % ranks.length] % 4) });
+      lateReports = shuffleItems([...lateReports, ...model.takeReports()], ranks);
+      model.runReview({ reports: lateReports.splice(0, ranks[index % ranks.length] % 4) });
     }
-    model.review({ reports: lateReports });
-    model.settle();
+    model.runReview({ reports: lateReports });
+    model.drainReports();
     model.requestStatuses();
-    model.settle();
+    model.drainReports();
     assertAccountInvariants(getRecords(model));
   });
   fc.assert(property, OPTIONS);
@@ -102,7 +102,7 @@ function getRecords({ state, exchange, reportHistory }) {
   };
 }
 
-function shuffle(items, ranks) {
+function shuffleItems(items, ranks) {
   return items
     .map((item, index) => ({ item, rank: ranks[index % ranks.length] }))
     .sort((first, second) => first.rank - second.rank)
@@ -110,5 +110,5 @@ function shuffle(items, ranks) {
 }
 
 function shuffleWithRepeats(items, ranks) {
-  return shuffle([...items, ...items], ranks);
+  return shuffleItems([...items, ...items], ranks);
 }

@@ -56,18 +56,18 @@ export async function startEmulators(
   const exit = once(child, 'exit');
 
   const ready = new Promise<void>((resolve, reject) => {
-    const fail = (): void =>
+    const rejectStart = (): void =>
       reject(new StartupError(`The Firebase emulators did not start. See ${logPath}`));
     createInterface(child.stdout).on('line', line => {
       if (line.includes('Failed to load function definition')) {
-        fail();
+        rejectStart();
       } else if (line.includes('All emulators ready')) {
         resolve();
       } else if (/Automatic export .* failed/.test(line)) {
         console.error(`The data was not saved. See ${logPath}`);
       }
     });
-    exit.then(fail, fail);
+    exit.then(rejectStart, rejectStart);
   });
 
   async function stop(): Promise<void> {

@@ -1,6 +1,6 @@
 import { createPendingApplicant } from '../support/applicants';
 import { listTestContract } from '../support/market';
-import { readBalance, sendBankTransfer, withdraw } from '../support/transfers';
+import { readBalance, sendBankTransfer, withdrawAmount } from '../support/transfers';
 import { createTestUser } from '../support/users';
 import { formatPhone } from '@phusa/core';
 import { createBankReference } from '../../dev/bank/feedClient';
@@ -85,7 +85,7 @@ test('a withdrawal that staff take and pay turns Paid in the open app', async ({
   backoffice,
 }) => {
   const client = await createTestUser({ balanceVnd: 9_000_000 });
-  await withdraw(client, 2_000_000);
+  await withdrawAmount(client, 2_000_000);
   await Promise.all([signIn(page, client), signInStaff(backoffice, ['operations'])]);
   await page.getByRole('tab', { name: 'Account' }).tap();
   await page.getByRole('button', { name: 'Transfers' }).tap();

@@ -16,7 +16,7 @@ import {
   getKycPage,
   openAccount,
   PHOTO_TITLES,
-  register,
+  registerUser,
   submitApplication,
   takePhoto,
   takePhotos,
@@ -62,7 +62,7 @@ test('registration sends no code until both consents are given', async ({ page }
 });
 
 test('a denied camera gets the reason and a link to the settings', async ({ page }) => {
-  await register(page);
+  await registerUser(page);
 
   await setDeviceSetting(page, 'camera', 'denied');
 
@@ -73,7 +73,7 @@ test('a denied camera gets the reason and a link to the settings', async ({ page
 });
 
 test('a failed upload keeps the photo, and a restart resumes at the next one', async ({ page }) => {
-  await register(page);
+  await registerUser(page);
   await getButton(page, 'Open camera').tap();
 
   await page.route('**/uploadKycPhoto', route => route.abort(), { times: 1 });

@@ -1,5 +1,10 @@
 import { readFile } from 'node:fs/promises';
-import { buildOwnTransfer, readBalance, sendBankTransfer, withdraw } from '../support/transfers';
+import {
+  buildOwnTransfer,
+  readBalance,
+  sendBankTransfer,
+  withdrawAmount,
+} from '../support/transfers';
 import { createTestUser } from '../support/users';
 import { openAccountScreen } from './support/account';
 import { expect, test } from './support/fixtures';
@@ -46,7 +51,7 @@ test('the history follows a withdrawal live until it fails', async ({ page }) =>
   const user = await openAsNewUser(page, 'Transfers');
   await expect(page.getByRole('button', { name: /Credited/ })).toBeVisible();
 
-  const { id } = await withdraw(user, 1_000_000);
+  const { id } = await withdrawAmount(user, 1_000_000);
   await page.getByRole('button', { name: /Requested/ }).tap();
   await staff.call('advanceWithdrawal', { id, status: 'Processing' });
   await staff.call('advanceWithdrawal', { id, status: 'Failed', failureReason: 'BankRejected' });

@@ -9,7 +9,7 @@ import {
   prepareWithdrawal,
   readBalance,
   sendBankTransfer,
-  withdraw,
+  withdrawAmount,
 } from '../support/transfers';
 import { createInProcessClient, createTestUser } from '../support/users';
 
@@ -64,14 +64,18 @@ test('withdrawals that race orders and each other never overspend', async () => 
 
   const [orderCount, withdrawalCount] = await Promise.all([
     countAccepted(['a', 'b', 'c', 'd'].map(id => user.call('placeOrder', { ...order, id }))),
-    countAccepted(clients.map((client, index) => client.call('confirmWithdrawal', requests[index]))),
+    countAccepted(
+      clients.map((client, index) => client.call('confirmWithdrawal', requests[index])),
+    ),
   ]);
 
   const account = (await getAccounts(db).doc(user.id).get()).data();
   const ledger = await getLedger(db).where('userId', '==', user.id).get();
   expect(withdrawalCount + orderCount).toBe(3);
   expect(account).toMatchObject({ balanceVnd: orderCount * AMOUNT_VND, freeMarginVnd: 0 });
-  expect(ledger.docs.reduce((sum, entry) => sum + entry.get('amountVnd'), 0)).toBe(account.balanceVnd);
+  expect(ledger.docs.reduce((sum, entry) => sum + entry.get('amountVnd'), 0)).toBe(
+    account.balanceVnd,
+  );
 });
 
 test('of two staff who assign one deposit to different clients, one succeeds', async () => {
@@ -90,7 +94,7 @@ test('of two staff who assign one deposit to different clients, one succeeds', a
 test('of a client who cancels and two staff who start to pay, one succeeds', async () => {
   const staff = await Promise.all([createStaffMember(), createStaffMember()]);
   const user = await createTestUser({ balanceVnd: AMOUNT_VND });
-  const { id } = await withdraw(user, AMOUNT_VND);
+  const { id } = await withdrawAmount(user, AMOUNT_VND);
 
   const acceptedCount = await countAccepted([
     user.call('cancelWithdrawal', { id }),

@@ -1,7 +1,7 @@
 import { Refusal } from '@phusa/core';
 import { drainGateway, listTestContract, setMarket } from '../support/market';
 import { runCommand } from '../support/stack';
-import { withdraw } from '../support/transfers';
+import { withdrawAmount } from '../support/transfers';
 import { createTestUser } from '../support/users';
 import { assertExpectedState } from './expectedState';
 import type { Story } from './storyFormat';
@@ -37,7 +37,7 @@ function createActions(user, contract) {
     place: request => callAndDrain('placeOrder', { ...request, symbol }),
     amend: request => callAndDrain('amendOrder', request),
     cancel: id => callAndDrain('cancelOrder', { id }),
-    withdraw: amountVnd => withdraw(user, amountVnd).then(drainGateway),
+    withdraw: amountVnd => withdrawAmount(user, amountVnd).then(drainGateway),
     session: () => runCommand('setSessionOpen', { symbol, isOpen: false }),
     feed: () => runCommand('setFeedCut', { symbol, isCut: true }),
     restart: () => runCommand('restartGateway'),
@@ -69,6 +69,8 @@ async function assertOutcome(action: Promise<unknown>, expectedCode: string | un
   }
   if (actualCode !== expectedCode) {
     const describeOutcome = code => (code ? `refusal ${code}` : 'success');
-    throw new Error(`expected ${describeOutcome(expectedCode)}, got ${describeOutcome(actualCode)}`);
+    throw new Error(
+      `expected ${describeOutcome(expectedCode)}, got ${describeOutcome(actualCode)}`,
+    );
   }
 }

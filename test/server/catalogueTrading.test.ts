@@ -59,7 +59,7 @@ test('a contract that was Closed under an order in flight is Halted again, with 
   const gateway = await startTestGateway();
   const { db } = gateway.context;
   const trader = await gateway.createTrader();
-  const { symbol } = await trader.place({ id: 'a', type: 'Limit', price: 186 });
+  const { symbol } = await trader.placeOrder({ id: 'a', type: 'Limit', price: 186 });
   const contractRef = getContracts(db).doc(symbol);
 
   await contractRef.update({ status: 'Closed' });

@@ -9,7 +9,7 @@ const { symbol, longCloseBy, shortCloseBy } = buildContract();
 async function startWithPosition(side) {
   const gateway = await startTestGateway({ startTime: longCloseBy - 6 * DAY_MS });
   const trader = await gateway.createTrader();
-  await trader.place({ id: 'a', side, qty: 2 });
+  await trader.placeOrder({ id: 'a', side, qty: 2 });
   function moveClock(time) {
     gateway.clock.setTime(time);
     return gateway.drain();
@@ -31,20 +31,23 @@ test('a holder is warned 5, 2 and 1 days ahead, once each', async () => {
 
 test('on the last day the orders that would add to a long are cancelled or refused', async () => {
   const { trader, moveClock } = await startWithPosition('Buy');
-  await trader.place({ id: 'entry', type: 'Limit', price: 186 });
-  await trader.place({ id: 'exit', side: 'Sell', type: 'Limit', price: 188 });
+  await trader.placeOrder({ id: 'entry', type: 'Limit', price: 186 });
+  await trader.placeOrder({ id: 'exit', side: 'Sell', type: 'Limit', price: 188 });
 
   await moveClock(longCloseBy - DAY_MS);
 
-  await expect(trader.place({ id: 'b' })).rejects.toMatchObject({ code: 'CloseOnly' });
-  expect(await trader.readOrder('entry')).toMatchObject({ status: 'Cancelled', rejectReason: 'Expiry' });
+  await expect(trader.placeOrder({ id: 'b' })).rejects.toMatchObject({ code: 'CloseOnly' });
+  expect(await trader.readOrder('entry')).toMatchObject({
+    status: 'Cancelled',
+    rejectReason: 'Expiry',
+  });
   expect(await trader.readOrder('exit')).toMatchObject({ status: 'Working' });
 });
 
 test("at the longs' close-by time the server closes longs and leaves shorts", async () => {
   const { gateway, trader, moveClock } = await startWithPosition('Buy');
   const shortTrader = await gateway.createTrader();
-  await shortTrader.place({ id: 'a', side: 'Sell' });
+  await shortTrader.placeOrder({ id: 'a', side: 'Sell' });
 
   await moveClock(longCloseBy);
 
@@ -56,7 +59,8 @@ test("at the longs' close-by time the server closes longs and leaves shorts", as
 
 test('an expired contract becomes Closed only once its last position is closed', async () => {
   const { gateway, trader, moveClock } = await startWithPosition('Sell');
-  const readStatus = async () => (await getContracts(gateway.context.db).doc(symbol).get()).get('status');
+  const readStatus = async () =>
+    (await getContracts(gateway.context.db).doc(symbol).get()).get('status');
   gateway.exchange.setSessionOpen(symbol, false);
 
   await moveClock(shortCloseBy);
@@ -70,11 +74,11 @@ test('an expired contract becomes Closed only once its last position is closed',
 test('Day orders end with the trading day, sent or queued, and other orders stay', async () => {
   const { gateway, trader, moveClock } = await startWithPosition('Sell');
   const limitOrder = { type: 'Limit', price: 186 };
-  await trader.place({ ...limitOrder, id: 'b' });
-  await trader.place({ ...limitOrder, id: 'c', timeInForce: 'Day' });
+  await trader.placeOrder({ ...limitOrder, id: 'b' });
+  await trader.placeOrder({ ...limitOrder, id: 'c', timeInForce: 'Day' });
   gateway.exchange.setSessionOpen(symbol, false);
   await gateway.drain();
-  await trader.place({ ...limitOrder, id: 'd', timeInForce: 'Day' });
+  await trader.placeOrder({ ...limitOrder, id: 'd', timeInForce: 'Day' });
 
   await moveClock(gateway.clock.now() + DAY_MS);
 

@@ -26,7 +26,7 @@ test('the stored books balance after each of many random orders, gaps, cancels a
     const order = openOrders[step.orderIndex % openOrders.length];
     const lastTicks = step.symbol && gateway.exchange.getMarket(step.symbol).last;
     const actions = {
-      place: () => trader.place(buildPlaceRequest(step, `order-${index}`, lastTicks)),
+      place: () => trader.placeOrder(buildPlaceRequest(step, `order-${index}`, lastTicks)),
       amend: async () => order && trader.call('amendOrder', buildAmendRequest(step, order)),
       cancel: async () => order && trader.call('cancelOrder', { id: order.id }),
       market: () => gateway.setMarket(buildMarketStep(step, lastTicks), step.symbol),
@@ -38,9 +38,19 @@ test('the stored books balance after each of many random orders, gaps, cancels a
     };
     await actions[step.kind]().catch(error => expect(error).toBeInstanceOf(Refusal));
 
-    const [account, fills, ledger] = await Promise.all([trader.readAccount(), trader.listFills(), trader.listLedger()]);
+    const [account, fills, ledger] = await Promise.all([
+      trader.readAccount(),
+      trader.listFills(),
+      trader.listLedger(),
+    ]);
     orders = await trader.listOrders();
-    assertAccountInvariants({ account, orders, fills, ledger, exchangeOrders: gateway.exchange.listOrders() });
+    assertAccountInvariants({
+      account,
+      orders,
+      fills,
+      ledger,
+      exchangeOrders: gateway.exchange.listOrders(),
+    });
     expect(gateway.getStatistics().failedTaskCount).toBe(0);
   }
   expect(orders.filter(order => order.reduceOnly && order.filledQty > 0)).not.toEqual([]);

@@ -15,20 +15,22 @@ async function startWithTrader(profile = {}) {
 test('after an outage a waiting Market order is rejected and a Limit order is sent', async () => {
   const { gateway, trader } = await startWithTrader();
   vi.spyOn(gateway.getExchangeClient(), 'sendOrder').mockReturnValue();
-  await trader.place({ id: 'market' });
+  await trader.placeOrder({ id: 'market' });
   await gateway.stop();
-  await trader.place({ id: 'limit', type: 'Limit', price: 186 });
+  await trader.placeOrder({ id: 'limit', type: 'Limit', price: 186 });
 
   await gateway.start();
 
-  expect(await trader.listInbox('OrderRejected')).toMatchObject([{ orderId: 'market', reason: 'ExchangeUnavailable' }]);
+  expect(await trader.listInbox('OrderRejected')).toMatchObject([
+    { orderId: 'market', reason: 'ExchangeUnavailable' },
+  ]);
   expect(gateway.exchange.listOrders()).toMatchObject([{ price: 3720 }]);
 });
 
 test('an order lost on a live connection is sent again once the exchange says that it is unknown', async () => {
   const { gateway, trader } = await startWithTrader();
   vi.spyOn(gateway.getExchangeClient(), 'sendOrder').mockReturnValueOnce();
-  await trader.place({ id: 'a', type: 'Limit', price: 186 });
+  await trader.placeOrder({ id: 'a', type: 'Limit', price: 186 });
   expect(gateway.exchange.listOrders()).toEqual([]);
 
   gateway.clock.advance(5 * SECOND_MS);
@@ -40,7 +42,7 @@ test('an order lost on a live connection is sent again once the exchange says th
 
 test('a fill and a fall during an outage are booked and stopped out at the next start', async () => {
   const { gateway, trader } = await startWithTrader();
-  await trader.place({ id: 'a', type: 'Limit', price: 186, stopLoss: 185 });
+  await trader.placeOrder({ id: 'a', type: 'Limit', price: 186, stopLoss: 185 });
   await gateway.stop();
   await gateway.setPrice(184);
 
@@ -51,7 +53,7 @@ test('a fill and a fall during an outage are booked and stopped out at the next 
 
 test('a stop reached during a halt fires when the halt ends', async () => {
   const { gateway, trader } = await startWithTrader();
-  await trader.place({ id: 'a', stopLoss: 186 });
+  await trader.placeOrder({ id: 'a', stopLoss: 186 });
   gateway.exchange.setHalted(symbol, true);
 
   await gateway.setPrice(185);
@@ -84,7 +86,14 @@ test('a fill that matches no order is one incident and changes no account', asyn
 test('the most open orders can be sent and cancelled in one commit each', async () => {
   const { gateway, trader } = await startWithTrader({ balanceVnd: 1e10 });
   const commands = Array.from({ length: MAX_OPEN_ORDERS }, (_, index) =>
-    createPlaceCommand({ id: `order-${index}`, symbol, side: 'Buy', type: 'Limit', qty: 1, price: 186 }),
+    createPlaceCommand({
+      id: `order-${index}`,
+      symbol,
+      side: 'Buy',
+      type: 'Limit',
+      qty: 1,
+      price: 186,
+    }),
   );
   await runOrderCommand(gateway.context, trader, {
     ...commands[0],

@@ -11,7 +11,7 @@ const { symbol } = buildContract();
 async function startWithLongOfTen(profile = {}) {
   const gateway = await startTestGateway();
   const trader = await gateway.createTrader(profile);
-  await trader.place({ id: 'a', qty: 10 });
+  await trader.placeOrder({ id: 'a', qty: 10 });
   return { gateway, trader };
 }
 
@@ -50,18 +50,24 @@ test('a deposit ends the margin call', async () => {
 });
 
 test('liquidation closes the open market and leaves the closed one', async () => {
-  const large = buildContract({ symbol: 'LARGE', initialMarginVnd: 8_000_000, maintenanceMarginVnd: 6_000_000 });
+  const large = buildContract({
+    symbol: 'LARGE',
+    initialMarginVnd: 8_000_000,
+    maintenanceMarginVnd: 6_000_000,
+  });
   const gateway = await startTestGateway({ contracts: [buildContract(), large] });
   const trader = await gateway.createTrader();
-  await trader.place({ id: 'a', qty: 8 });
-  await trader.place({ id: 'b', symbol: 'LARGE' });
+  await trader.placeOrder({ id: 'a', qty: 8 });
+  await trader.placeOrder({ id: 'b', symbol: 'LARGE' });
   gateway.exchange.setSessionOpen('LARGE', false);
 
   await gateway.setPrice(185.3);
 
   expect(await trader.readPosition(symbol)).toMatchObject({ netQty: 2 });
   expect(await trader.readPosition('LARGE')).toMatchObject({ netQty: 1 });
-  expect(await trader.listInbox('ForcedClose')).toMatchObject([{ symbol, qty: 6, origin: 'Liquidation' }]);
+  expect(await trader.listInbox('ForcedClose')).toMatchObject([
+    { symbol, qty: 6, origin: 'Liquidation' },
+  ]);
   expect(gateway.smsTexts.filter(text => text.includes('closing positions'))).toHaveLength(1);
 });
 

@@ -8,12 +8,21 @@ import { createTestUser } from '../support/users';
 const RESTING_BUY = { id: 'a', type: 'Limit', price: 186 };
 
 async function createTrader({ profile = {}, contract: overrides = {} } = {}) {
-  const [user, contract] = await Promise.all([createTestUser({ balanceVnd: 50_000_000, ...profile }), listTestContract(overrides)]);
-  async function place(request) {
-    await user.call('placeOrder', { symbol: contract.symbol, side: 'Buy', type: 'Market', qty: 1, ...request });
+  const [user, contract] = await Promise.all([
+    createTestUser({ balanceVnd: 50_000_000, ...profile }),
+    listTestContract(overrides),
+  ]);
+  async function placeOrder(request) {
+    await user.call('placeOrder', {
+      symbol: contract.symbol,
+      side: 'Buy',
+      type: 'Market',
+      qty: 1,
+      ...request,
+    });
     await drainGateway();
   }
-  return { ...user, ...createAccountReader(getContext().db, user.id), contract, place };
+  return { ...user, ...createAccountReader(getContext().db, user.id), contract, placeOrder };
 }
 
 test.each([
@@ -22,16 +31,18 @@ test.each([
 ])('placeOrder refuses %s', async (_title, setup, code) => {
   const trader = await createTrader(setup);
 
-  await expect(trader.place(RESTING_BUY)).rejects.toMatchObject({ code });
+  await expect(trader.placeOrder(RESTING_BUY)).rejects.toMatchObject({ code });
   expect(await trader.listOrders()).toEqual([]);
 });
 
 test("nobody can amend or cancel another user's order", async () => {
   const [owner, otherUser] = await Promise.all([createTrader(), createTestUser()]);
-  await owner.place(RESTING_BUY);
+  await owner.placeOrder(RESTING_BUY);
 
   for (const id of ['a', `${owner.id}_a`]) {
-    await expect(otherUser.call('amendOrder', { id, qty: 2 })).rejects.toMatchObject({ code: 'NotFound' });
+    await expect(otherUser.call('amendOrder', { id, qty: 2 })).rejects.toMatchObject({
+      code: 'NotFound',
+    });
     await expect(otherUser.call('cancelOrder', { id })).rejects.toMatchObject({ code: 'NotFound' });
   }
   expect(await owner.readOrder('a')).toMatchObject({ status: 'Working', pendingRequest: null });
@@ -40,7 +51,7 @@ test("nobody can amend or cancel another user's order", async () => {
 test('cancelling needs neither an Active client nor an Open contract', async () => {
   const { db } = getContext();
   const trader = await createTrader();
-  await trader.place(RESTING_BUY);
+  await trader.placeOrder(RESTING_BUY);
   await getUsers(db).doc(trader.id).update({ kycState: 'Rejected' });
   await getContracts(db).doc(trader.contract.symbol).update({ status: 'Halted' });
 
@@ -51,9 +62,9 @@ test('cancelling needs neither an Active client nor an Open contract', async () 
 
 test('the margin check counts positions in other contracts', async () => {
   const [trader, { symbol }] = await Promise.all([createTrader(), listTestContract()]);
-  await trader.place({ id: 'a', qty: 10 });
+  await trader.placeOrder({ id: 'a', qty: 10 });
 
-  await expect(trader.place({ id: 'b', symbol, qty: 3 })).rejects.toMatchObject({
+  await expect(trader.placeOrder({ id: 'b', symbol, qty: 3 })).rejects.toMatchObject({
     code: 'InsufficientMargin',
     details: { shortfallVnd: 2_000_000 },
   });
@@ -62,7 +73,7 @@ test('the margin check counts positions in other contracts', async () => {
 test('closing a position stores its fill and ledger entries and deletes the position', async () => {
   const trader = await createTrader({ contract: { feePerLotVnd: 150_000 } });
   const { symbol } = trader.contract;
-  await trader.place({ id: 'a', qty: 2 });
+  await trader.placeOrder({ id: 'a', qty: 2 });
   await setMarket(trader.contract, { bid: 187.25, ask: 187.3, last: 187.25 });
 
   const [order] = await trader.call('closePosition', { id: 'b', symbol, qty: 2 });
@@ -79,9 +90,13 @@ test('closing a position stores its fill and ledger entries and deletes the posi
 
 test('protectPosition replaces the attached legs', async () => {
   const trader = await createTrader();
-  await trader.place({ id: 'a', stopLoss: 186 });
+  await trader.placeOrder({ id: 'a', stopLoss: 186 });
 
-  const legs = await trader.call('protectPosition', { id: 'b', symbol: trader.contract.symbol, stopLoss: 185 });
+  const legs = await trader.call('protectPosition', {
+    id: 'b',
+    symbol: trader.contract.symbol,
+    stopLoss: 185,
+  });
 
   expect(legs).toMatchObject([{ type: 'StopLoss', status: 'Working', trigger: 3700 }]);
   expect(await trader.readOrder('a.stopLoss')).toMatchObject({ status: 'Cancelled' });
@@ -89,7 +104,7 @@ test('protectPosition replaces the attached legs', async () => {
 
 test("cancelAllOrders cancels the caller's orders only", async () => {
   const traders = await Promise.all([createTrader(), createTrader()]);
-  await Promise.all(traders.map(trader => trader.place({ ...RESTING_BUY, stopLoss: 185 })));
+  await Promise.all(traders.map(trader => trader.placeOrder({ ...RESTING_BUY, stopLoss: 185 })));
 
   await traders[0].call('cancelAllOrders', {});
   await drainGateway();
@@ -100,12 +115,16 @@ test("cancelAllOrders cancels the caller's orders only", async () => {
 
 test('the inbox tells of fills and of orders that the server shrank or cancelled', async () => {
   const trader = await createTrader();
-  await trader.place({ id: 'a', qty: 2, stopLoss: 186 });
+  await trader.placeOrder({ id: 'a', qty: 2, stopLoss: 186 });
 
-  await trader.place({ id: 'b', side: 'Sell' });
-  await trader.place({ id: 'c', side: 'Sell' });
+  await trader.placeOrder({ id: 'b', side: 'Sell' });
+  await trader.placeOrder({ id: 'c', side: 'Sell' });
 
   expect(await trader.listInbox('OrderFilled')).toHaveLength(3);
-  expect(await trader.listInbox('OrderShrunk')).toMatchObject([{ orderId: 'a.stopLoss', openQty: 1 }]);
-  expect(await trader.listInbox('OrderCancelled')).toMatchObject([{ orderId: 'a.stopLoss', reason: 'PositionClosed' }]);
+  expect(await trader.listInbox('OrderShrunk')).toMatchObject([
+    { orderId: 'a.stopLoss', openQty: 1 },
+  ]);
+  expect(await trader.listInbox('OrderCancelled')).toMatchObject([
+    { orderId: 'a.stopLoss', reason: 'PositionClosed' },
+  ]);
 });

@@ -12,7 +12,7 @@ import {
 } from '../support/applicants';
 import { drainGateway, listTestContract } from '../support/market';
 import { getContext, getPorts, runCommand } from '../support/stack';
-import { withdraw } from '../support/transfers';
+import { withdrawAmount } from '../support/transfers';
 import {
   callSignedOut,
   createInProcessClient,
@@ -81,7 +81,7 @@ describe('closing an account', () => {
 
   test('is refused while a withdrawal could still be returned', async () => {
     const user = await createTestUser({ balanceVnd: 1_000_000 });
-    await withdraw(user, 1_000_000);
+    await withdrawAmount(user, 1_000_000);
 
     await expect(user.call('closeAccount', {})).rejects.toMatchObject({
       code: 'HasPendingWithdrawal',

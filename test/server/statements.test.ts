@@ -5,7 +5,7 @@ import { createSampleUser } from '../../dev/accounts/createSampleUser';
 import { buildPnlPosting, commitPostings } from '../support/ledger';
 import { drainGateway, listTestContract, setMarket } from '../support/market';
 import { createIsolatedContext } from '../support/stack';
-import { readBalance, withdraw } from '../support/transfers';
+import { readBalance, withdrawAmount } from '../support/transfers';
 import { createInProcessClient, createPhoneNumber, createTestUser } from '../support/users';
 
 const ALL_TIME = { from: '2000-01-01', to: '2999-12-31' };
@@ -24,15 +24,20 @@ describe('after a deposit, a round trip and two withdrawals, one of them cancell
     await setMarket(contract, { bid: 188, ask: 188.05, last: 188 });
     await user.call('placeOrder', { ...order, id: 'close', side: 'Sell' });
     await drainGateway();
-    await withdraw(user, 3_000_000);
-    await user.call('cancelWithdrawal', { id: (await withdraw(user, 500_000)).id });
+    await withdrawAmount(user, 3_000_000);
+    await user.call('cancelWithdrawal', { id: (await withdrawAmount(user, 500_000)).id });
     statement = await user.call('getStatement', ALL_TIME);
   });
 
   test('the summary adds up to the balance', async () => {
     expect(statement).toMatchObject({
       openingBalanceVnd: 0,
-      totals: { Deposit: 10_000_000, Withdrawal: -3_000_000, RealisedPnl: 2_000_000, Fee: -300_000 },
+      totals: {
+        Deposit: 10_000_000,
+        Withdrawal: -3_000_000,
+        RealisedPnl: 2_000_000,
+        Fee: -300_000,
+      },
       closingBalanceVnd: 8_700_000,
     });
     expect(await readBalance(user)).toBe(8_700_000);
@@ -61,7 +66,10 @@ describe('after a deposit, a round trip and two withdrawals, one of them cancell
   test('the CSV lists every line between the two balances, oldest first', async () => {
     const { csv } = await user.call('exportStatement', { ...ALL_TIME, delimiter: ';' });
 
-    const balances = csv.split('\r\n').slice(1).map(row => Number(row.split(';')[7]));
+    const balances = csv
+      .split('\r\n')
+      .slice(1)
+      .map(row => Number(row.split(';')[7]));
     const runningBalances = statement.lines.map(line => line.balanceVnd).reverse();
     expect(balances).toEqual([0, ...runningBalances, 8_700_000]);
   });
@@ -110,7 +118,11 @@ describe('with entries on both sides of a period', () => {
   });
 
   test('the period runs from midnight to midnight in Vietnam', () => {
-    expect(statement).toMatchObject({ openingBalanceVnd: 1000, closingBalanceVnd: 1250, lineCount: 31 });
+    expect(statement).toMatchObject({
+      openingBalanceVnd: 1000,
+      closingBalanceVnd: 1250,
+      lineCount: 31,
+    });
   });
 
   test('the daily results cover the days of the period in both months', () => {

@@ -15,7 +15,7 @@ describe('an accepted order that the exchange calls unknown', () => {
   async function startWithUnknownOrder() {
     const gateway = await startTestGateway();
     const trader = await gateway.createTrader();
-    await trader.place(RESTING_ORDER);
+    await trader.placeOrder(RESTING_ORDER);
     const emptyExchange = createSimulatedExchange({ clock: gateway.clock });
     vi.spyOn(gateway.exchange, 'createClient').mockImplementation(emptyExchange.createClient);
     await gateway.restart();
@@ -56,7 +56,7 @@ test('an order that never reached the exchange is no incident', async () => {
   const gateway = await startTestGateway();
   const trader = await gateway.createTrader();
   vi.spyOn(gateway.getExchangeClient(), 'sendOrder').mockReturnValueOnce();
-  await trader.place(RESTING_ORDER);
+  await trader.placeOrder(RESTING_ORDER);
 
   gateway.clock.advance(5 * SECOND_MS);
   await gateway.drain();

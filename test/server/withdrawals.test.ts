@@ -14,7 +14,7 @@ import {
   payWithdrawal,
   prepareWithdrawal,
   readBalance,
-  withdraw,
+  withdrawAmount,
 } from '../support/transfers';
 import { createInProcessClient, createPhoneNumber, createTestUser } from '../support/users';
 
@@ -33,7 +33,7 @@ function createClient() {
 
 async function createWithdrawal(status = 'Requested') {
   const user = await createClient();
-  const transfer = await withdraw(user, AMOUNT_VND);
+  const transfer = await withdrawAmount(user, AMOUNT_VND);
   if (status === 'Processing') {
     await staff.call('advanceWithdrawal', { id: transfer.id, status });
   }
@@ -63,9 +63,11 @@ describe('confirmation', () => {
       const user = await createClient();
       const request = await prepareWithdrawal(user, AMOUNT_VND);
 
-      await expect(user.call('confirmWithdrawal', { ...request, ...change })).rejects.toMatchObject({
-        code: 'WrongCode',
-      });
+      await expect(user.call('confirmWithdrawal', { ...request, ...change })).rejects.toMatchObject(
+        {
+          code: 'WrongCode',
+        },
+      );
     },
   );
 
@@ -81,7 +83,14 @@ describe('confirmation', () => {
   test('checks the limit again', async () => {
     const [user, { symbol }] = await Promise.all([createClient(), listTestContract()]);
     const request = await prepareWithdrawal(user, AMOUNT_VND);
-    await user.call('placeOrder', { id: 'a', symbol, side: 'Buy', type: 'Limit', qty: 1, price: 180 });
+    await user.call('placeOrder', {
+      id: 'a',
+      symbol,
+      side: 'Buy',
+      type: 'Limit',
+      qty: 1,
+      price: 180,
+    });
 
     await expect(user.call('confirmWithdrawal', request)).rejects.toMatchObject({
       code: 'ExceedsFreeMargin',
@@ -114,7 +123,10 @@ describe('a request', () => {
     const requestOtp = () => createInProcessClient(context, user)('requestWithdrawalOtp', request);
     const usableAt = clock.now() + SAMPLE_TRANSFER_SETTINGS.newBankLinkWaitHours * HOUR_MS;
 
-    await expect(requestOtp()).rejects.toMatchObject({ code: 'BankLinkTooNew', details: { usableAt } });
+    await expect(requestOtp()).rejects.toMatchObject({
+      code: 'BankLinkTooNew',
+      details: { usableAt },
+    });
     clock.setTime(usableAt);
     await expect(requestOtp()).resolves.toBeUndefined();
   });
@@ -165,7 +177,9 @@ describe('cancelling', () => {
   test('another client’s withdrawal is refused', async () => {
     const { id } = await createWithdrawal();
 
-    await expect(staff.call('cancelWithdrawal', { id })).rejects.toMatchObject({ code: 'NotFound' });
+    await expect(staff.call('cancelWithdrawal', { id })).rejects.toMatchObject({
+      code: 'NotFound',
+    });
   });
 });
 
@@ -198,7 +212,7 @@ describe('staff', () => {
   });
 
   test('cannot process their own withdrawal', async () => {
-    const { id } = await withdraw(staff, AMOUNT_VND);
+    const { id } = await withdrawAmount(staff, AMOUNT_VND);
 
     await expect(payWithdrawal(staff, id)).rejects.toMatchObject({ code: 'SelfApproval' });
   });

@@ -15,7 +15,10 @@ import { createInProcessClient, createPhoneNumber } from './users';
  * Starts a gateway with its own project, clock, exchange and SMS inbox.
  * `symbol` defaults to the first contract's. Every action resolves once the gateway has drained.
  */
-export async function startIsolatedGateway({ contracts = [buildContract()], startTime = Date.now() } = {}) {
+export async function startIsolatedGateway({
+  contracts = [buildContract()],
+  startTime = Date.now(),
+} = {}) {
   const clock = createMovableClock(startTime);
   const smsTexts: string[] = [];
   const sms = {
@@ -27,7 +30,12 @@ export async function startIsolatedGateway({ contracts = [buildContract()], star
       smsTexts.push(text);
     },
   };
-  const context = { ...createIsolatedContext(), clock, sms, logger: pino({ level: process.env.LOG_LEVEL ?? 'silent' }) };
+  const context = {
+    ...createIsolatedContext(),
+    clock,
+    sms,
+    logger: pino({ level: process.env.LOG_LEVEL ?? 'silent' }),
+  };
   const exchange = createSimulatedExchange({ clock });
   const defaultSymbol = contracts[0].symbol;
   let gateway;
@@ -35,7 +43,11 @@ export async function startIsolatedGateway({ contracts = [buildContract()], star
 
   async function start() {
     exchangeClient = exchange.createClient();
-    gateway = await startGateway({ context, exchange: exchangeClient, calendar: exchange.calendar });
+    gateway = await startGateway({
+      context,
+      exchange: exchangeClient,
+      calendar: exchange.calendar,
+    });
     await gateway.drain();
   }
 
@@ -74,14 +86,26 @@ export async function startIsolatedGateway({ contracts = [buildContract()], star
     },
 
     async createTrader(profile = {}) {
-      const user = await createSampleUser(context, { phone: createPhoneNumber(), locale: 'en', balanceVnd: 40_000_000, ...profile });
+      const user = await createSampleUser(context, {
+        phone: createPhoneNumber(),
+        locale: 'en',
+        balanceVnd: 40_000_000,
+        ...profile,
+      });
       async function call(name, request) {
         const result = await createInProcessClient(context, user)(name, request);
         await gateway.drain();
         return result;
       }
-      const place = request => call('placeOrder', { symbol: defaultSymbol, side: 'Buy', type: 'Market', qty: 1, ...request });
-      return { ...user, ...createAccountReader(context.db, user.id), call, place };
+      const placeOrder = request =>
+        call('placeOrder', {
+          symbol: defaultSymbol,
+          side: 'Buy',
+          type: 'Market',
+          qty: 1,
+          ...request,
+        });
+      return { ...user, ...createAccountReader(context.db, user.id), call, placeOrder };
     },
   };
 }

@@ -27,7 +27,7 @@ export async function prepareWithdrawal(user, amountVnd) {
 }
 
 /** Withdraws to the user's bank link with the correct code. Returns the Requested transfer. */
-export async function withdraw(user, amountVnd) {
+export async function withdrawAmount(user, amountVnd) {
   return user.call('confirmWithdrawal', await prepareWithdrawal(user, amountVnd));
 }
 

@@ -77,20 +77,21 @@ function useListener<Snapshot extends DocumentSnapshot | QuerySnapshot>(
 
   useEffect(() => {
     const timer = setTimeout(
-      () => report({ error: new Error(`No snapshot within ${FIRST_SNAPSHOT_TIMEOUT_MS} ms`) }),
+      () =>
+        reportOutcome({ error: new Error(`No snapshot within ${FIRST_SNAPSHOT_TIMEOUT_MS} ms`) }),
       FIRST_SNAPSHOT_TIMEOUT_MS,
     );
-    function report(outcome: Omit<ListenerResult<Snapshot>, 'listen'>): void {
+    function reportOutcome(outcome: Omit<ListenerResult<Snapshot>, 'listen'>): void {
       clearTimeout(timer);
       setResult({ listen, ...outcome });
     }
     const unsubscribe = listen(
       data => {
         if (!data.metadata.fromCache) {
-          report({ data });
+          reportOutcome({ data });
         }
       },
-      error => report({ error }),
+      error => reportOutcome({ error }),
     );
     return () => {
       clearTimeout(timer);

@@ -1,4 +1,4 @@
-import type { EpochMs, IsoDate, Locale, Timeframe } from '@phusa/core';
+import { type EpochMs, getUtcDate, type Locale, type Timeframe } from '@phusa/core';
 import { isSameDay } from 'date-fns/isSameDay';
 import { formatDate, formatDateTime, formatTime, formatWithPattern } from '../i18n/dates';
 import { getCandle } from './bars';
@@ -58,18 +58,12 @@ export function formatTimeLabel(
   locale: Locale,
 ): string {
   if (timeframe === '1D') {
-    return formatWithPattern(getTradingDay(time), isMajor ? 'yyyy' : DAY_PATTERNS[locale], locale);
+    return formatWithPattern(getUtcDate(time), isMajor ? 'yyyy' : DAY_PATTERNS[locale], locale);
   }
   return isMajor ? formatWithPattern(time, DAY_PATTERNS[locale], locale) : formatTime(time);
 }
 
 /** A daily candle shows its trading day, whatever the device's time zone. */
 export function formatCandleTime(time: EpochMs, timeframe: Timeframe, locale: Locale): string {
-  return timeframe === '1D'
-    ? formatDate(getTradingDay(time), locale)
-    : formatDateTime(time, locale);
-}
-
-function getTradingDay(dailyCandleStart: EpochMs): IsoDate {
-  return new Date(dailyCandleStart).toISOString().slice(0, 10);
+  return timeframe === '1D' ? formatDate(getUtcDate(time), locale) : formatDateTime(time, locale);
 }

@@ -87,7 +87,7 @@ export function createStream<Value>(
     }
   }
 
-  function open(): void {
+  function openStream(): void {
     stopWatchingForeground = foregroundState.subscribe(restartListener);
     restartListener();
     if (spec.saveIntervalMs !== undefined) {
@@ -109,7 +109,7 @@ export function createStream<Value>(
     readerCount += 1;
     clearTimeout(idleTimer);
     if (!stopWatchingForeground) {
-      open();
+      openStream();
     }
     return () => {
       unsubscribe();

@@ -14,7 +14,7 @@ export async function acceptConsents(page) {
 }
 
 /** Step 1 for a new number, in English, from Welcome to the camera. Returns the stored user. */
-export async function register(
+export async function registerUser(
   page,
   { phone = createPhoneNumber(), fullName = 'Nguyễn Văn An' } = {},
 ) {
@@ -77,7 +77,7 @@ export async function submitApplication(page) {
 
 /** All three steps, ending on the Account tab. Returns the stored user, who is Pending. */
 export async function openAccount(page, applicant = {}) {
-  const user = await register(page, applicant);
+  const user = await registerUser(page, applicant);
   await takePhotos(page);
   await confirmIdDetails(page);
   await submitApplication(page);

@@ -11,10 +11,10 @@ type Props = { title: string; onResult: (isConfirmed: boolean) => void };
 
 export default function PinPrompt({ title, onResult }: Props): ReactElement {
   const { t } = useTranslation('auth');
-  const cancel = (): void => onResult(false);
-  const cancelButton = <IconButton icon={X} label={t('pin.cancel')} onPress={cancel} />;
+  const cancelPrompt = (): void => onResult(false);
+  const cancelButton = <IconButton icon={X} label={t('pin.cancel')} onPress={cancelPrompt} />;
   return (
-    <Overlay onRequestClose={cancel}>
+    <Overlay onRequestClose={cancelPrompt}>
       <Screen header={<ScreenHeader title={title} actions={cancelButton} />}>
         <PinChallenge biometricTitle={title} onSuccess={() => onResult(true)} />
       </Screen>

@@ -22,19 +22,19 @@ export default function OnboardingScreen({
   const user = useUser();
   const [revisitedStep, setRevisitedStep] = useState<OnboardingStep | null>(null);
   const step = revisitedStep ?? getOnboardingStep(user);
-  const resume = (): void => setRevisitedStep(null);
-  const goBack = revisitedStep ? resume : navigation.goBack;
-  usePreventRemove(revisitedStep !== null, resume);
+  const resumeCurrentStep = (): void => setRevisitedStep(null);
+  const goBack = revisitedStep ? resumeCurrentStep : navigation.goBack;
+  usePreventRemove(revisitedStep !== null, resumeCurrentStep);
 
   switch (step) {
     case 'profile':
-      return <ProfileStep onBack={goBack} onDone={resume} />;
+      return <ProfileStep onBack={goBack} onDone={resumeCurrentStep} />;
     case 'idFront':
     case 'idBack':
     case 'selfie':
       return (
         <CameraAccess onBack={goBack}>
-          <PhotoStep key={step} kind={step} onBack={goBack} onDone={resume} />
+          <PhotoStep key={step} kind={step} onBack={goBack} onDone={resumeCurrentStep} />
         </CameraAccess>
       );
     case 'idDetails':
