@@ -13,7 +13,11 @@ const stepArbitrary = fc.oneof(
     distance: fc.integer({ min: 1, max: 15 }),
   }),
   fc.record({ kind: fc.constant('cancel'), id: orderId }),
-  fc.record({ kind: fc.constant('trade'), move: fc.integer({ min: -9, max: 9 }), canFire: fc.constantFrom(true, true, false) }),
+  fc.record({
+    kind: fc.constant('trade'),
+    move: fc.integer({ min: -9, max: 9 }),
+    canFire: fc.constantFrom(true, true, false),
+  }),
 );
 
 /** Moves and tests every order, and returns those that fire. */
@@ -40,7 +44,9 @@ test('the index fires the same orders at the same triggers as a scan of all of t
       if (step.kind === 'trade') {
         price += step.move;
         const expectedOrders = scanOrders(orders, price).filter(() => step.canFire);
-        expect(describeOrders(triggers.applyTrade(price, step.canFire))).toEqual(describeOrders(expectedOrders));
+        expect(describeOrders(triggers.applyTrade(price, step.canFire))).toEqual(
+          describeOrders(expectedOrders),
+        );
         expectedOrders.forEach(({ id }) => orders.delete(id));
       } else if (orders.has(step.id)) {
         triggers.syncOrder({ ...orders.get(step.id), status: 'Cancelled' }, price);
@@ -56,7 +62,10 @@ test('the index fires the same orders at the same triggers as a scan of all of t
 });
 
 function createMovedTrail() {
-  const order = buildConditionalOrder({ id: 'a', side: 'Sell', type: 'TrailingStop', distance: 10 }, 100);
+  const order = buildConditionalOrder(
+    { id: 'a', side: 'Sell', type: 'TrailingStop', distance: 10 },
+    100,
+  );
   const triggers = new ContractTriggers();
   triggers.syncOrder(order, 100);
   triggers.applyTrade(120, true);
@@ -89,7 +98,9 @@ test('a moved trail is saved once', async () => {
 test('a trail whose save failed is saved by the next call', async () => {
   const { triggers } = createMovedTrail();
 
-  await expect(triggers.saveMovedTrails(() => Promise.reject(new Error('unavailable')))).rejects.toThrow();
+  await expect(
+    triggers.saveMovedTrails(() => Promise.reject(new Error('unavailable'))),
+  ).rejects.toThrow();
 
   expect(await listSavedTriggers(triggers)).toEqual([110]);
 });

@@ -10,14 +10,19 @@ test.each([
   ['TooManyAlerts', { alertCount: MAX_ALERTS }],
   ['ContractNotOpen', { contract: { status: 'Closed' } }],
   ['StalePrices', { quote: { last: null, previousSettlement: null } }],
-])('an alert is refused with %s given %j', (code, { price = 188, alertCount = 0, contract, quote }) => {
-  const market = {
-    contracts: new Map([[symbol, buildContract(contract)]]),
-    quotes: new Map([[symbol, buildQuote(quote)]]),
-  };
+])(
+  'an alert is refused with %s given %j',
+  (code, { price = 188, alertCount = 0, contract, quote }) => {
+    const market = {
+      contracts: new Map([[symbol, buildContract(contract)]]),
+      quotes: new Map([[symbol, buildQuote(quote)]]),
+    };
 
-  expect(() => createPriceAlert({ id: 'a', symbol, price }, { userId: 'user', alertCount, market, now: 0 })).toThrow(code);
-});
+    expect(() =>
+      createPriceAlert({ id: 'a', symbol, price }, { userId: 'user', alertCount, market, now: 0 }),
+    ).toThrow(code);
+  },
+);
 
 test.each([
   ['OrderFilled', false],
@@ -26,5 +31,7 @@ test.each([
   ['MarginCall', true],
   ['ForcedClose', true],
 ])('with only price alerts turned on, notifying of %s is %s', (kind, expected) => {
-  expect(shouldNotify({ kind }, { orders: false, expiry: false, priceAlerts: true })).toBe(expected);
+  expect(shouldNotify({ kind }, { orders: false, expiry: false, priceAlerts: true })).toBe(
+    expected,
+  );
 });

@@ -81,7 +81,9 @@ test('a chunk decodes to the candles that it encodes', () => {
   const key = getChunkKey('KCEH27', '1m', parseTime('10:00'));
   fc.assert(
     fc.property(fc.uniqueArray(fc.nat(239)), fc.nat(), (periodIndexes, volume) => {
-      const candles = periodIndexes.map(index => buildCandle(key.startsAt + index * MINUTE_MS, volume));
+      const candles = periodIndexes.map(index =>
+        buildCandle(key.startsAt + index * MINUTE_MS, volume),
+      );
       expect(decodeChunk(encodeChunk(key, candles))).toEqual(candles);
     }),
   );

@@ -104,7 +104,9 @@ describe('the live value equals the last value of a full recalculation', () => {
         const expected = histories
           .map(values => values.at(-1))
           .map(value => (Number.isNaN(value) ? NaN : expect.closeTo(value, 6)));
-        expect(typeof liveValue === 'number' ? [liveValue] : Object.values(liveValue)).toEqual(expected);
+        expect(typeof liveValue === 'number' ? [liveValue] : Object.values(liveValue)).toEqual(
+          expected,
+        );
       }),
       { numRuns: 500 },
     );

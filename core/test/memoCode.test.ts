@@ -62,7 +62,8 @@ test('a code with two neighbours transposed is not found', () => {
   fc.assert(
     fc.property(memoCodes, fc.nat(8), (code, index) => {
       fc.pre(code[index] !== code[index + 1]);
-      const transposed = code.slice(0, index) + code[index + 1] + code[index] + code.slice(index + 2);
+      const transposed =
+        code.slice(0, index) + code[index + 1] + code[index] + code.slice(index + 2);
       expect(findMemoCodes(transposed)).toEqual([]);
     }),
     { numRuns: 1000 },

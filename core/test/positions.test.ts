@@ -1,5 +1,12 @@
 import { expect, test } from 'vitest';
-import { applyFillToPosition, DAY_MS, getExitPnl, getExpiryState, getProtection, getRoundTripPnl } from '../src';
+import {
+  applyFillToPosition,
+  DAY_MS,
+  getExitPnl,
+  getExpiryState,
+  getProtection,
+  getRoundTripPnl,
+} from '../src';
 import { buildContract } from './builders';
 import { createTradingModel } from './tradingModel';
 
@@ -11,12 +18,19 @@ test.each([
   ['closes', [-2, 100], ['Buy', 2, 90], [0, 0], 500],
   ['reverses', [1, 100], ['Sell', 3, 98], [-2, 98], -50],
   ['closes below zero', [1, 10], ['Sell', 1, -30], [0, 0], -1000],
-])('a fill that %s', (_title, [netQty, avgPrice], [side, qty, price], expectedPosition, expectedPnlVnd) => {
-  const { position, realisedPnlVnd } = applyFillToPosition({ netQty, avgPrice }, { side, qty, price }, { tickValueVnd: 25 });
+])(
+  'a fill that %s',
+  (_title, [netQty, avgPrice], [side, qty, price], expectedPosition, expectedPnlVnd) => {
+    const { position, realisedPnlVnd } = applyFillToPosition(
+      { netQty, avgPrice },
+      { side, qty, price },
+      { tickValueVnd: 25 },
+    );
 
-  expect([position.netQty, position.avgPrice]).toEqual(expectedPosition);
-  expect(realisedPnlVnd).toBe(expectedPnlVnd);
-});
+    expect([position.netQty, position.avgPrice]).toEqual(expectedPosition);
+    expect(realisedPnlVnd).toBe(expectedPnlVnd);
+  },
+);
 
 test('an exit is charged one fee and a round trip two', () => {
   const contract = buildContract({ feePerLotVnd: 10_000 });
@@ -36,14 +50,30 @@ test.each([
 ])('%d days before the close-by time', (days, expectedState) => {
   const contract = buildContract();
 
-  expect(getExpiryState(contract, 'Sell', contract.shortCloseBy - days * DAY_MS)).toMatchObject(expectedState);
+  expect(getExpiryState(contract, 'Sell', contract.shortCloseBy - days * DAY_MS)).toMatchObject(
+    expectedState,
+  );
 });
 
 test('only armed reduce-only stops protect a position', () => {
   const model = createTradingModel();
   model.placeAndSettle({ id: 'a', side: 'Buy', qty: 4, takeProfit: 190 });
-  model.placeAndSettle({ id: 'trail', side: 'Sell', type: 'TrailingStop', qty: 1, trailDistance: 1, reduceOnly: true });
-  model.placeAndSettle({ id: 'entry', side: 'Buy', type: 'Limit', qty: 1, price: 186, stopLoss: 185 });
+  model.placeAndSettle({
+    id: 'trail',
+    side: 'Sell',
+    type: 'TrailingStop',
+    qty: 1,
+    trailDistance: 1,
+    reduceOnly: true,
+  });
+  model.placeAndSettle({
+    id: 'entry',
+    side: 'Buy',
+    type: 'Limit',
+    qty: 1,
+    price: 186,
+    stopLoss: 185,
+  });
 
   expect(getProtection(4, model.listOpenOrders())).toMatchObject({
     stops: [{ id: 'trail' }],

@@ -2,13 +2,7 @@ import { storeCandles } from '@phusa/backend/candles/candleStore';
 import type { FunctionsContext } from '@phusa/backend/context';
 import { getQuoteDetails } from '@phusa/backend/market/readMarket';
 import { getContracts } from '@phusa/backend/store/collections';
-import {
-  type Contract,
-  DAY_MS,
-  getSessionState,
-  type LiveCandles,
-  MINUTE_MS,
-} from '@phusa/core';
+import { type Contract, DAY_MS, getSessionState, type LiveCandles, MINUTE_MS } from '@phusa/core';
 import { listHistorySteps } from '../candles/historySteps';
 import { generateSampleHistory } from '../candles/sampleHistory';
 import { getIndicativePrice } from '../catalogue/indicativePrices';

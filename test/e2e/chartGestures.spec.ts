@@ -1,7 +1,14 @@
 import { TIMEFRAME_MS } from '@phusa/core';
 import { listTestContract } from '../support/market';
 import { createTestUser } from '../support/users';
-import { buildWave, dragAcrossPlot, getPlot, openChart, readVisibleRange, storeHistory } from './support/chart';
+import {
+  buildWave,
+  dragAcrossPlot,
+  getPlot,
+  openChart,
+  readVisibleRange,
+  storeHistory,
+} from './support/chart';
 import { expect, test } from './support/fixtures';
 import { dragFingers, getCenter } from './support/touch';
 
@@ -34,7 +41,9 @@ test('a pinch zooms around the fingers', async ({ page }) => {
 
   await pollRange(page, range => range.candleCount).toBeLessThan(before.candleCount * 0.65);
   const getMiddleIndex = range => (range.startTime + range.endTime) / 2 / CANDLE_MS;
-  await pollRange(page, range => Math.abs(getMiddleIndex(range) - getMiddleIndex(before))).toBeLessThan(2);
+  await pollRange(page, range =>
+    Math.abs(getMiddleIndex(range) - getMiddleIndex(before)),
+  ).toBeLessThan(2);
 });
 
 test('a fling travels further than the finger, and back-to-live returns', async ({ page }) => {
@@ -59,11 +68,15 @@ test('panning loads older history, back to the first candle', async ({ page }) =
   }).toPass({ intervals: [0] });
 });
 
-test('a long press shows a crosshair that follows the finger, and a tap hides it', async ({ page }) => {
+test('a long press shows a crosshair that follows the finger, and a tap hides it', async ({
+  page,
+}) => {
   const before = await readVisibleRange(page);
   // The live candle is 13 points from the price axis, and each candle is 6 points wide.
   const tenCandlesAgoX = (await page.getByTestId('last-price-tag').boundingBox()).x - 13 - 60;
-  await dragAcrossPlot(page, 100, tenCandlesAgoX, () => expect(page.getByTestId('candle-details')).toBeVisible());
+  await dragAcrossPlot(page, 100, tenCandlesAgoX, () =>
+    expect(page.getByTestId('candle-details')).toBeVisible(),
+  );
 
   await expect(page.getByTestId('candle-details')).toHaveText(
     '5 Jan 2026 09:30 Open 188.95 High 189.10 Low 188.85 Close 189.00 Change +0.03% Volume 110',

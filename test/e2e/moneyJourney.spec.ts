@@ -10,7 +10,13 @@ import { openAccountScreen } from './support/account';
 import { expect, test } from './support/fixtures';
 import { openAccount } from './support/onboarding';
 import { enterOtp } from './support/signIn';
-import { getButton, getConfirmButton, getField, openTicket, openTradeSegment } from './support/ticket';
+import {
+  getButton,
+  getConfirmButton,
+  getField,
+  openTicket,
+  openTradeSegment,
+} from './support/ticket';
 
 const EXPECTED_SUMMARY = {
   opening: '0 ₫',
@@ -21,7 +27,9 @@ const EXPECTED_SUMMARY = {
   closing: '5,700,000 ₫',
 };
 
-test('a new phone number reaches a paid withdrawal and a statement that adds up', async ({ page }) => {
+test('a new phone number reaches a paid withdrawal and a statement that adds up', async ({
+  page,
+}) => {
   const staff = await createTestUser({ roles: ['operations'] });
   const contract = await listTestContract({ feePerLotVnd: 150_000 });
   const user = await openAccount(page, { fullName: 'Đặng Thị Hòa' });
@@ -46,7 +54,10 @@ test('a new phone number reaches a paid withdrawal and a statement that adds up'
     await openTradeSegment(page, 'Positions');
     await expect(page.getByTestId('position')).toBeVisible();
     await setMarket(contract, { bid: 188, ask: 188.05, last: 188 });
-    await page.getByTestId('position').getByRole('button', { name: /^Close/ }).tap();
+    await page
+      .getByTestId('position')
+      .getByRole('button', { name: /^Close/ })
+      .tap();
     await getButton(page, 'Close 1 lot').tap();
     await expect(page.getByTestId('position')).toHaveCount(0);
   });

@@ -11,7 +11,6 @@ import {
 } from './support/ticket';
 import { createTrader } from './support/trader';
 
-
 test('check 4: an order above free margin shows "Insufficient margin" and cannot be confirmed', async ({
   page,
 }) => {
@@ -130,4 +129,3 @@ test('a closing order stays reduce-only when its position closes while the ticke
   await expect(getConfirmButton(page)).toBeDisabled();
   await expect(page.getByRole('switch', { name: 'Reduce only' })).toBeChecked();
 });
-

@@ -6,13 +6,24 @@ import { createTestUser } from '../support/users';
 
 /** Places a one-lot order that fills at once for each of `ids`, with margin for 40 lots. */
 async function placeSimultaneously(ids: string[]) {
-  const [user, { symbol }] = await Promise.all([createTestUser({ balanceVnd: 160_000_000 }), listTestContract()]);
+  const [user, { symbol }] = await Promise.all([
+    createTestUser({ balanceVnd: 160_000_000 }),
+    listTestContract(),
+  ]);
   const order = { symbol, side: 'Buy', type: 'Limit', qty: 1, price: 187 };
-  const results = await Promise.allSettled(ids.map(id => user.call('placeOrder', { ...order, id })));
+  const results = await Promise.allSettled(
+    ids.map(id => user.call('placeOrder', { ...order, id })),
+  );
   await drainGateway();
   const account = await createAccountReader(getContext().db, user.id).readAccount();
-  const failures = results.filter(({ status }) => status === 'rejected').map(({ reason }) => reason.message);
-  return { failures, netQty: account.exposures[symbol].netQty, freeMarginVnd: account.freeMarginVnd };
+  const failures = results
+    .filter(({ status }) => status === 'rejected')
+    .map(({ reason }) => reason.message);
+  return {
+    failures,
+    netQty: account.exposures[symbol].netQty,
+    freeMarginVnd: account.freeMarginVnd,
+  };
 }
 
 test('of 50 simultaneous orders on one account, none errors and none overspends', async () => {

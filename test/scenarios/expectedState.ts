@@ -7,7 +7,10 @@ const PRICE_KEYS = ['avgPrice', 'price', 'trigger'];
 const PRICE_TOLERANCE = 1e-6;
 
 /** Compares the keys of an `expect` step with the documents that the app would read. */
-export async function assertExpectedState({ orders = {}, ...expected }, { user, contract, getOrderId }) {
+export async function assertExpectedState(
+  { orders = {}, ...expected },
+  { user, contract, getOrderId },
+) {
   const { db } = getContext();
   const reader = createAccountReader(db, user.id);
   const convertToPrice = ticks => (ticks === null ? null : ticks * contract.tickSize);

@@ -85,7 +85,9 @@ test('a transfer to a closed account goes to review', async () => {
 
   await sendBankTransfer(row);
 
-  expect(await readBankTransaction(row.reference)).toMatchObject({ reviewReason: 'InactiveClient' });
+  expect(await readBankTransaction(row.reference)).toMatchObject({
+    reviewReason: 'InactiveClient',
+  });
 });
 
 describe('nothing is credited', () => {

@@ -47,5 +47,7 @@ test('an alert that was reached while the gateway was down fires at the next sta
 test('repeating an id returns the first alert', async () => {
   const { trader } = await startWithAlerts({ a: 186 });
 
-  expect(await trader.call('createAlert', { id: 'a', symbol, price: 190 })).toMatchObject({ price: 3720 });
+  expect(await trader.call('createAlert', { id: 'a', symbol, price: 190 })).toMatchObject({
+    price: 3720,
+  });
 });

@@ -40,8 +40,9 @@ export type StatementLineKind = LedgerKind | 'Refund';
 export type StatementPage = { lines: StatementLine[]; nextRange: SequenceRange | null };
 
 /** A period's totals and results, with its first page of lines. */
-export type Statement = StatementSummary & StatementPage & {
-  /** Only the days with a trade, oldest first. */
-  days: DailyResult[];
-  commodities: CommodityResult[];
-};
+export type Statement = StatementSummary &
+  StatementPage & {
+    /** Only the days with a trade, oldest first. */
+    days: DailyResult[];
+    commodities: CommodityResult[];
+  };

@@ -9,8 +9,7 @@ export const transferAmountSchema = z.int().min(1).max(MAX_TRANSFER_VND);
 export type AmountProblem = 'Empty' | 'NotANumber' | 'Ambiguous' | 'OutOfRange';
 
 export type ParsedAmount =
-  | { amountVnd: Vnd; problem: null }
-  | { amountVnd: null; problem: AmountProblem };
+  { amountVnd: Vnd; problem: null } | { amountVnd: null; problem: AmountProblem };
 
 const MAGNITUDES = [
   { factor: 1e9, vi: 'tỷ', en: 'billion', pattern: /^(ty|ti|billion)$/ },

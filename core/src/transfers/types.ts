@@ -5,12 +5,7 @@ export const WITHDRAWAL_FAILURE_REASONS = ['BankRejected', 'InvalidAccount', 'De
 
 export type TransferKind = 'Deposit' | 'Withdraw';
 export type TransferStatus =
-  | 'Requested'
-  | 'Processing'
-  | 'Credited'
-  | 'Paid'
-  | 'Failed'
-  | 'Cancelled';
+  'Requested' | 'Processing' | 'Credited' | 'Paid' | 'Failed' | 'Cancelled';
 export type WithdrawalFailureReason = (typeof WITHDRAWAL_FAILURE_REASONS)[number];
 
 /** `transfers/{id}`. */

@@ -20,7 +20,11 @@ export default function BankPanel(): ReactElement {
   const [amountText, setAmountText] = useState('50,000,000');
   const depositor = depositors.find(candidate => candidate.phone === phone) ?? depositors.at(0);
   const { amountVnd } = parseVndAmount(amountText);
-  const { mutate: sendTransfer, data: delivery, error } = useMutation({
+  const {
+    mutate: sendTransfer,
+    data: delivery,
+    error,
+  } = useMutation({
     mutationFn: (transfer: BankTransfer) => runCommand('sendBankTransfer', transfer),
   });
 

@@ -22,8 +22,6 @@ const TAB_ICONS: Record<keyof TabRoutes, LucideIcon> = {
   Account: Wallet,
 };
 
-
-
 export default function TabBar({
   state,
   descriptors,

@@ -10,8 +10,6 @@ export const fonts = {
 
 export type FontWeight = keyof typeof fonts;
 
-
-
 export const textStyles = StyleSheet.create({
   display: { fontFamily: fonts.semibold, fontSize: 28, lineHeight: 36 },
   title: { fontFamily: fonts.semibold, fontSize: 22, lineHeight: 30 },

@@ -36,7 +36,9 @@ function buildChart(series, { onLoadOlder = null, onRender = () => {} } = {}) {
 function ignoreChange() {}
 
 function listGestureConfigs(gesture = screen.UNSAFE_getByType(GestureDetector).props.gesture) {
-  return gesture.gestures ? gesture.gestures.flatMap(part => listGestureConfigs(part)) : [gesture.config];
+  return gesture.gestures
+    ? gesture.gestures.flatMap(part => listGestureConfigs(part))
+    : [gesture.config];
 }
 
 afterEach(() => jest.restoreAllMocks());

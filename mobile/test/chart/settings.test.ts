@@ -35,5 +35,7 @@ test.each([
     }),
   );
   const watchedContracts = watchedSymbols.map(symbol => contracts.get(symbol));
-  expect(chooseDefaultContract(contracts, { lastSymbol, watchedContracts }, START_TIME).symbol).toBe(expected);
+  expect(
+    chooseDefaultContract(contracts, { lastSymbol, watchedContracts }, START_TIME).symbol,
+  ).toBe(expected);
 });

@@ -41,7 +41,9 @@ test('a falling candle is a red wick and body on whole pixels', () => {
   const range = { firstIndex: 0, lastIndex: 0 };
   const projection = { x: { scale: 12, offset: 20.3 }, y: { scale: -10, offset: 100 } };
   const surface = { ...range, ...projection, pixelRatio: 2 };
-  expect(candlePlot.buildShapes({ ...range, closedCandles: [], liveCandle }, surface)).toMatchObject([
+  expect(
+    candlePlot.buildShapes({ ...range, closedCandles: [], liveCandle }, surface),
+  ).toMatchObject([
     { color: colors.up, path: '' },
     { color: colors.down, path: 'M19 10h2v80h-2zM16 40h8v40h-8z' },
   ]);
@@ -59,11 +61,15 @@ describe.each([MIN_BAR_WIDTH, 6, MAX_BAR_WIDTH])('50,000 bars at a width of %d',
   const maxWidth = 2 * tile.inputs.layout.plotWidth;
 
   test('no drawing is wider than two plots', () => {
-    expect(Math.max(...tile.paneTiles.map(pane => pane.drawing.box.width))).toBeLessThanOrEqual(maxWidth);
+    expect(Math.max(...tile.paneTiles.map(pane => pane.drawing.box.width))).toBeLessThanOrEqual(
+      maxWidth,
+    );
   });
 
   test('the UI thread gets the bars of two plots only', () => {
-    expect(findPaneTile(tile, 'price').extents.lows.length).toBeLessThanOrEqual(maxWidth / barWidth + 2);
+    expect(findPaneTile(tile, 'price').extents.lows.length).toBeLessThanOrEqual(
+      maxWidth / barWidth + 2,
+    );
   });
 });
 

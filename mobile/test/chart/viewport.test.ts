@@ -57,7 +57,10 @@ test('a new bar does not scroll a chart that shows history', () => {
 test('the transform puts a drawn point where the target projection would draw it', () => {
   const source = { x: { scale: 5, offset: -40 }, y: { scale: -2, offset: 900 } };
   const target = { x: { scale: 6, offset: 10 }, y: { scale: -1.5, offset: 700 } };
-  const [{ translateX }, { translateY }, { scaleX }, { scaleY }] = getPlaneTransform(source, target);
+  const [{ translateX }, { translateY }, { scaleX }, { scaleY }] = getPlaneTransform(
+    source,
+    target,
+  );
   expect(translateX + scaleX * projectValue(source.x, 30)).toBeCloseTo(projectValue(target.x, 30));
   expect(translateY + scaleY * projectValue(source.y, 77)).toBeCloseTo(projectValue(target.y, 77));
 });

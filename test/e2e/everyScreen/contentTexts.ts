@@ -8,13 +8,22 @@ export const FULL_NAME = 'Nguyễn Hoàng Thị Phương Thảo';
 /** Lists the texts that come from no message table: names, and what editors have published. */
 export async function listContentTexts(locale) {
   const { db } = getContext();
-  const [contracts, news, calendar] = await Promise.all([getContracts(db).get(), getNews(db).get(), getCalendar(db).get()]);
+  const [contracts, news, calendar] = await Promise.all([
+    getContracts(db).get(),
+    getNews(db).get(),
+    getCalendar(db).get(),
+  ]);
   return [
-    FULL_NAME, formatHolderName(FULL_NAME), 'Tiếng Việt',
+    FULL_NAME,
+    formatHolderName(FULL_NAME),
+    'Tiếng Việt',
     'English',
     ...BANKS.flatMap(bank => Object.values(bank)),
     ...contracts.docs.map(contract => contract.get(locale === 'vi' ? 'nameVi' : 'name')),
-...news.docs.flatMap(item => [item.get('title'), item.get('authorRole')]),
-    ...calendar.docs.flatMap(entry => [entry.get(locale === 'vi' ? 'titleVi' : 'title'), entry.get('publisher')]),
+    ...news.docs.flatMap(item => [item.get('title'), item.get('authorRole')]),
+    ...calendar.docs.flatMap(entry => [
+      entry.get(locale === 'vi' ? 'titleVi' : 'title'),
+      entry.get('publisher'),
+    ]),
   ];
 }

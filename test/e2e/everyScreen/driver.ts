@@ -10,14 +10,25 @@ export function createDriver(page, locale) {
     page,
     t,
     getText: message => (typeof message === 'function' ? message(t) : t(message)),
- tapButton: key => getButton(surface, t(key)).tap(),
+    tapButton: key => getButton(surface, t(key)).tap(),
     /** Taps the first button whose name contains the message. */
-    tapRow: key => surface.getByRole('button', { name: t(key) }).first().tap(),
-    tapTab: key => surface.getByRole('tab', { name: t(key) }).first().tap(),
+    tapRow: key =>
+      surface
+        .getByRole('button', { name: t(key) })
+        .first()
+        .tap(),
+    tapTab: key =>
+      surface
+        .getByRole('tab', { name: t(key) })
+        .first()
+        .tap(),
     tapSwitch: key => surface.getByRole('switch', { name: t(key) }).tap(),
     fillField: (key, text) => getField(surface, t(key)).fill(text),
     openTab: name =>
-      page.getByTestId('tab-bar').getByRole('tab', { name: t(`tabs.${name}`) }).tap(),
+      page
+        .getByTestId('tab-bar')
+        .getByRole('tab', { name: t(`tabs.${name}`) })
+        .tap(),
     goBack: () => getButton(page, t('back')).tap(),
   };
 }

@@ -36,7 +36,7 @@ function findSplitWords(texts) {
   return texts
     .flatMap(text => text.words)
     .filter(({ word }) => !IDENTIFIER.test(word))
-.filter(({ boxes }) => boxes.some(box => box.top > boxes[0].top + TOLERANCE))
+    .filter(({ boxes }) => boxes.some(box => box.top > boxes[0].top + TOLERANCE))
     .map(({ word }) => `split across lines: ${word}`);
 }
 

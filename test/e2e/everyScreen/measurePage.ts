@@ -31,9 +31,9 @@ export function measurePage(page) {
     const canvas = document.createElement('canvas').getContext('2d');
 
     // The notification banner stands in for the phone's own, which is not part of the app.
-const ignoredSelector = '[aria-hidden="true"], [data-testid="system-notification"]';
+    const ignoredSelector = '[aria-hidden="true"], [data-testid="system-notification"]';
 
-function listElements(selector) {
+    function listElements(selector) {
       return [...surface.querySelectorAll(selector)].filter(
         element => element.checkVisibility() && !element.closest(ignoredSelector),
       );

@@ -42,7 +42,7 @@ export async function runTour(page, tour: Tour, locale) {
       await resizePage(page, PHONES[0]);
       if (stop.sheet) {
         await (stop.close?.(driver, fixture) ?? driver.tapButton('dismiss'));
- await expect(page.locator(SHEET_SELECTOR)).toHaveCount(0);
+        await expect(page.locator(SHEET_SELECTOR)).toHaveCount(0);
       }
     });
   }
@@ -56,7 +56,9 @@ async function waitForStop({ page, getText }, { sheet, landmark }: Stop) {
   }
   const matches = surface.getByText(text).or(surface.getByLabel(text));
   await expect(matches.filter({ visible: true }).first()).toBeVisible();
-  if (landmark !== 'loading') {await expect(surface.getByRole('progressbar')).toHaveCount(0);}
+  if (landmark !== 'loading') {
+    await expect(surface.getByRole('progressbar')).toHaveCount(0);
+  }
   await waitForLayout(page);
 }
 
@@ -70,11 +72,13 @@ async function inspectOnPhone({ page, getText }, { name, action }, phone, locale
   await saveScreenshot(page, `${name} ${locale} ${phone.width}.png`);
   const measurements = await measurePage(page);
   // Reading the content takes three queries, so it is skipped when no text is suspect.
-const hasForeignText = findTranslationProblems(measurements, locale).length > 0;
+  const hasForeignText = findTranslationProblems(measurements, locale).length > 0;
   const problems = [
     ...findLayoutProblems(measurements),
     ...findColourProblems(measurements),
-    ...(hasForeignText ? findTranslationProblems(measurements, locale, await listContentTexts(locale)) : []),
+    ...(hasForeignText
+      ? findTranslationProblems(measurements, locale, await listContentTexts(locale))
+      : []),
     ...(await findKeyboardProblems(page, phone, action && getText(action))),
   ];
   return problems.map(problem => `${phone.width}×${phone.height} ${problem}`);

@@ -10,7 +10,12 @@ function listEntries(table) {
 }
 
 function listWords(text) {
-  return text.replace(/\{\{.*?\}\}/g, ' ').toLowerCase().match(/[\p{L}\d]{2,}/gu) ?? [];
+  return (
+    text
+      .replace(/\{\{.*?\}\}/g, ' ')
+      .toLowerCase()
+      .match(/[\p{L}\d]{2,}/gu) ?? []
+  );
 }
 
 function buildVocabulary(locale) {

@@ -18,9 +18,9 @@ export type Stop = {
   /** Distinguishes several stops on one screen or sheet. */
   state?: string;
   /** Navigates from the previous stop. */
- open?: Step;
- /** Closes the sheet after its inspection. By default it is dismissed. */
- close?: Step;
+  open?: Step;
+  /** Closes the sheet after its inspection. By default it is dismissed. */
+  close?: Step;
   /** A text or label whose presence shows that the stop is open and loaded. */
   landmark: Message;
   /** The button that submits the stop's form. */
@@ -31,6 +31,6 @@ export type Tour = {
   name: string;
   prepare: (page: Page, locale: Locale) => Promise<unknown>;
   /** Matches the console errors of the failures that the tour injects. */
-expectedError?: RegExp;
-stops: Stop[];
+  expectedError?: RegExp;
+  stops: Stop[];
 };

@@ -15,7 +15,11 @@ export async function publishArticle(contract, overrides = {}) {
   };
   await analyst.call('saveArticle', { ...article, ...overrides });
   await analyst.call('setArticleStatus', { id, status: 'Published' });
-  return { id, title, withdraw: () => analyst.call('setArticleStatus', { id, status: 'Withdrawn' }) };
+  return {
+    id,
+    title,
+    withdraw: () => analyst.call('setArticleStatus', { id, status: 'Withdrawn' }),
+  };
 }
 
 export function buildRecommendation(contract, validUntil) {

@@ -60,7 +60,8 @@ export async function dragAcrossPlot(page, fromX, toX, waitForLongPress = null) 
   const sendTouch = (type, step) =>
     cdp.send('Input.dispatchTouchEvent', {
       type,
-      touchPoints: type === 'touchEnd' ? [] : [{ x: fromX + ((toX - fromX) * step) / MOVE_COUNT, y }],
+      touchPoints:
+        type === 'touchEnd' ? [] : [{ x: fromX + ((toX - fromX) * step) / MOVE_COUNT, y }],
       timestamp: (startTime + step * FRAME_MS) / 1000,
     });
 

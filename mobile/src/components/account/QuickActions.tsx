@@ -36,6 +36,11 @@ export default function QuickActions(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  actions: { flexDirection: 'row', alignItems: 'flex-start', marginHorizontal: -spacing.md, paddingVertical: spacing.xs },
+  actions: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    marginHorizontal: -spacing.md,
+    paddingVertical: spacing.xs,
+  },
   action: { flexGrow: 1, minWidth: '22%', alignItems: 'center', gap: spacing.sm },
 });

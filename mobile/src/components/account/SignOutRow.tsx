@@ -25,7 +25,7 @@ export default function SignOutRow(): ReactElement {
           title={t('signOut.title')}
           message={t('signOut.message')}
           confirmLabel={t('signOut.action')}
-          
+
           isBusy={signOut.isPending}
           error={signOut.error}
           onConfirm={() => signOut.mutate()}

@@ -14,7 +14,11 @@ type Props = TextFieldProps & {
 /** A text field bound to the field `name` of the enclosing `FormProvider`. */
 export default function FormTextField({ name, isWrapping, ...fieldProps }: Props): ReactElement {
   const { field, fieldState } = useController({ name });
-const wrappingProps = { multiline: true, submitBehavior: 'blurAndSubmit', style: styles.wrapping } as const;
+  const wrappingProps = {
+    multiline: true,
+    submitBehavior: 'blurAndSubmit',
+    style: styles.wrapping,
+  } as const;
   return (
     <TextField
       ref={field.ref}
@@ -24,7 +28,8 @@ const wrappingProps = { multiline: true, submitBehavior: 'blurAndSubmit', style:
       error={useFieldErrorMessage(fieldState.error)}
       autoCorrect={false}
       {...(isWrapping ? wrappingProps : null)}
-{...fieldProps} />
+      {...fieldProps}
+    />
   );
 }
 

@@ -24,7 +24,13 @@ export default function BankAccountFields(): ReactElement {
         // Opens on digits where the platform has such a layout. Some account numbers contain letters.
         keyboardType="numbers-and-punctuation"
       />
-      <FormTextField name="holderName" isWrapping enterKeyHint="done" label={t('bank.holderName')} autoCapitalize="characters" />
+      <FormTextField
+        name="holderName"
+        isWrapping
+        enterKeyHint="done"
+        label={t('bank.holderName')}
+        autoCapitalize="characters"
+      />
     </>
   );
 }

@@ -39,7 +39,7 @@ export default function CalculatorForm({
   const { t } = useTranslation('calculator');
   const { formatContractName, formatPrice } = useFormatters();
   const formatUnit = useUnitFormatter();
-const contractSize = useContractSizeText(contract);
+  const contractSize = useContractSizeText(contract);
   const { warningRatio } = useRiskSettings();
   // The price starts at the market and then stays as typed, so this does not subscribe to ticks.
   const markPrice = getMarkPrice(useLiveData().quoteStore.quotes.get(contract.symbol));
@@ -83,7 +83,10 @@ const contractSize = useContractSizeText(contract);
         />
         <SideSwitch value={values.side} onChange={side => setValue('side', side)} />
         {values.mode === 'lots' ? (
-          <View style={styles.quantity}><QuantityField {...bindField('qty')} /><TermLabel term="lot" label={t('lotSize', { size: contractSize })} /></View>
+          <View style={styles.quantity}>
+            <QuantityField {...bindField('qty')} />
+            <TermLabel term="lot" label={t('lotSize', { size: contractSize })} />
+          </View>
         ) : (
           <AmountField {...bindField('maxLoss')} />
         )}
@@ -116,6 +119,6 @@ const contractSize = useContractSizeText(contract);
 const styles = StyleSheet.create({
   contract: { paddingVertical: spacing.xs },
   fields: { paddingTop: 0 },
-// The term's tap target already provides the gap below it.
-quantity: { marginBottom: -spacing.md },
+  // The term's tap target already provides the gap below it.
+  quantity: { marginBottom: -spacing.md },
 });

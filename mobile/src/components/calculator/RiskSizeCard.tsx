@@ -20,7 +20,8 @@ export default function RiskSizeCard({ riskSize }: Props): ReactElement {
   return (
     <Card title={t('title')} gap="xs">
       <FactRow
-        term="lot" label={t('qty')}
+        term="lot"
+        label={t('qty')}
         value={formatNumber(riskSize && riskSize.qty)}
         tone="gold"
         testID="sized-qty"

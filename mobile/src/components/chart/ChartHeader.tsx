@@ -46,7 +46,7 @@ export default function ChartHeader({
   const { formatContractName } = useFormatters();
   const { width } = useWindowDimensions();
   const status = useMarketStatus(contract);
-const isLarge = !isLandscape && width >= MIN_WIDTH_FOR_LARGE_TEXT;
+  const isLarge = !isLandscape && width >= MIN_WIDTH_FOR_LARGE_TEXT;
   const contractButton = (
     <Touchable
       aria-label={t('changeContract', { symbol: contract.symbol })}

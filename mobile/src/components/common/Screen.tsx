@@ -10,8 +10,8 @@ type Props = {
   children: ReactNode;
   /** Stays in view above the keyboard and the home indicator. */
   footer?: ReactNode;
-/** For a footer with a scrolling part. It then leaves room for one field of the content. */
-isFooterShrinkable?: boolean;
+  /** For a footer with a scrolling part. It then leaves room for one field of the content. */
+  isFooterShrinkable?: boolean;
   /** False for a screen that brings its own list or fills the space. It then gets no padding. */
   isScrollable?: boolean;
   /** Whether the screen shows live prices, and so must say when they are delayed. */
@@ -26,7 +26,7 @@ export default function Screen({
   children,
   footer,
   isFooterShrinkable = false,
-isScrollable = true,
+  isScrollable = true,
   hasPrices = false,
 }: Props): ReactElement {
   const isTab = useContext(BottomTabBarHeightContext) !== undefined;
@@ -36,13 +36,21 @@ isScrollable = true,
         {header}
         <ConnectionNotice hasPrices={hasPrices} />
         {isScrollable ? (
-          <ScrollView keyboardShouldPersistTaps="handled" style={isFooterShrinkable ? styles.reservedContent : null} contentContainerStyle={styles.content}>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            style={isFooterShrinkable ? styles.reservedContent : null}
+            contentContainerStyle={styles.content}
+          >
             {children}
           </ScrollView>
         ) : (
           <View style={styles.fill}>{children}</View>
         )}
-        {footer ? <View style={[styles.footer, isFooterShrinkable ? styles.shrinkable : null]}>{footer}</View> : null}
+        {footer ? (
+          <View style={[styles.footer, isFooterShrinkable ? styles.shrinkable : null]}>
+            {footer}
+          </View>
+        ) : null}
       </SafeAreaView>
     </KeyboardAvoidingView>
   );
@@ -59,9 +67,9 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.xl,
   },
   reservedContent: { flex: 1, minHeight: MIN_TAP_SIZE + spacing.lg },
-shrinkable: { flexShrink: 1 },
-footer: {
- gap: spacing.sm,
+  shrinkable: { flexShrink: 1 },
+  footer: {
+    gap: spacing.sm,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
     borderTopWidth: 1,

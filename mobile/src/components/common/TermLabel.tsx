@@ -13,18 +13,19 @@ type Props = { term: GlossaryTerm; label?: string };
 /** A trading term that explains itself in plain words when tapped. */
 export default function TermLabel({ term, label }: Props): ReactElement {
   const { t } = useTranslation('glossary');
- const title = t(`terms.${term}.title`);
+  const title = t(`terms.${term}.title`);
   return (
-    <TermButton term={term}
-        aria-label={t('explain', { term: label ?? title })}
-        
-        style={styles.button}
-      >
-        <AppText variant="caption" tone="secondary" style={styles.label}>
-          {label ?? title}
-        </AppText>
-        <Icon glyph={Info} size={13} tone="faint" />
-      </TermButton>
+    <TermButton
+      term={term}
+      aria-label={t('explain', { term: label ?? title })}
+
+      style={styles.button}
+    >
+      <AppText variant="caption" tone="secondary" style={styles.label}>
+        {label ?? title}
+      </AppText>
+      <Icon glyph={Info} size={13} tone="faint" />
+    </TermButton>
   );
 }
 

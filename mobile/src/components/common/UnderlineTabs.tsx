@@ -54,10 +54,12 @@ export default function UnderlineTabs<Value extends string>({
               role="tab"
               aria-selected={isSelected}
               onPress={() => onChange(tab.value)}
-onLayout={({ nativeEvent: { layout } }) => {
- tabCenters.current.set(tab.value, layout.x + layout.width / 2);
- if (isSelected) { centerSelectedTab(); }
-}}
+              onLayout={({ nativeEvent: { layout } }) => {
+                tabCenters.current.set(tab.value, layout.x + layout.width / 2);
+                if (isSelected) {
+                  centerSelectedTab();
+                }
+              }}
               style={[styles.tab, isSpread ? styles.spread : null]}
             >
               <AppText variant="label" weight="semibold" tone={isSelected ? 'gold' : 'secondary'}>

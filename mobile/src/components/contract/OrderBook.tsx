@@ -14,10 +14,10 @@ type Props = {
 };
 
 /** The live book as one narrow column: asks, the last trade, then bids. */
-function OrderBook({ contract,  onPressPrice }: Props): ReactElement {
+function OrderBook({ contract, onPressPrice }: Props): ReactElement {
   const { t } = useTranslation('contract');
   const book = useQuoteDetail(contract.symbol).data;
-  const sideProps = { contract, book,  onPressPrice };
+  const sideProps = { contract, book, onPressPrice };
   return (
     <View>
       <BookHeader priceLabel={t('book.asks')} />
@@ -26,7 +26,7 @@ function OrderBook({ contract,  onPressPrice }: Props): ReactElement {
         <LastPrice contract={contract} align="center" />
       </View>
       <BookHeader priceLabel={t('book.bids')} />
-<BookSide side="bids" {...sideProps} />
+      <BookSide side="bids" {...sideProps} />
     </View>
   );
 }

@@ -14,17 +14,13 @@ export default function SpecificationCard({ contract }: Props): ReactElement {
   const { formatDate, formatNumber, formatPrice, formatVnd } = useFormatters();
   const formatUnit = useUnitFormatter();
   const contractSize = useContractSizeText(contract);
-const { currency, exchangeRate } = contract;
+  const { currency, exchangeRate } = contract;
   const formatExactNumber = (value: number): string =>
     formatNumber(value, { decimals: getPriceDecimals(value) });
   return (
     <Card title={t('title')} testID="specification">
       <FactRow label={t('exchange')} value={contract.exchange} />
-      <FactRow
-        label={t('contractSize')}
-        term="lot"
-        value={contractSize}
-      />
+      <FactRow label={t('contractSize')} term="lot" value={contractSize} />
       <FactRow
         label={t('tickSize')}
         term="tick"

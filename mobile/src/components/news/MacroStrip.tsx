@@ -22,7 +22,8 @@ export default function MacroStrip(): ReactElement | null {
       aria-label={t('macro.label')}
       tabIndex={0}
       showsHorizontalScrollIndicator={false}
-      style={styles.scroller} contentContainerStyle={styles.strip}
+      style={styles.scroller}
+      contentContainerStyle={styles.strip}
     >
       {seriesList.map(series => (
         <MacroCard key={series.seriesId} series={series} />
@@ -62,7 +63,7 @@ function MacroCard({ series }: { series: MacroSeries }): ReactElement | null {
 
 const styles = StyleSheet.create({
   // The cards scroll through the page gutter to the edge of the screen.
-scroller: { marginHorizontal: -spacing.lg },
-strip: { gap: spacing.sm, paddingHorizontal: spacing.lg },
+  scroller: { marginHorizontal: -spacing.lg },
+  strip: { gap: spacing.sm, paddingHorizontal: spacing.lg },
   card: { minWidth: 116, gap: 2 },
 });

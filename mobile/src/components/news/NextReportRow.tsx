@@ -16,10 +16,14 @@ export default function NextReportRow({ onPress }: Props): ReactElement | null {
   const { locale, formatDateTime } = useFormatters();
   const entry = useStream(calendarStream).data?.[0];
   return entry ? (
-    <Card style={styles.card}><ListRow icon={CalendarClock}
-      label={t('calendar.next', { title: locale === 'vi' ? entry.titleVi : entry.title })}
-      hint={formatDateTime(entry.scheduledAt)}
-      onPress={onPress} /></Card>
+    <Card style={styles.card}>
+      <ListRow
+        icon={CalendarClock}
+        label={t('calendar.next', { title: locale === 'vi' ? entry.titleVi : entry.title })}
+        hint={formatDateTime(entry.scheduledAt)}
+        onPress={onPress}
+      />
+    </Card>
   ) : null;
 }
 

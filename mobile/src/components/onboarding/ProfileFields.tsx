@@ -20,7 +20,9 @@ export default function ProfileFields(): ReactElement {
   return (
     <>
       <FormTextField
-        name="fullName" isWrapping submitBehavior="submit"
+        name="fullName"
+        isWrapping
+        submitBehavior="submit"
         label={t('profile.fullName')}
         hint={t('profile.fullNameHint')}
         autoCapitalize="words"

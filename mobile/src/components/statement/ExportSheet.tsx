@@ -1,4 +1,9 @@
-import { type CsvDelimiter, findExportRefusal, MAX_CSV_LINE_COUNT, type StatementPeriod } from '@phusa/core';
+import {
+  type CsvDelimiter,
+  findExportRefusal,
+  MAX_CSV_LINE_COUNT,
+  type StatementPeriod,
+} from '@phusa/core';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';

@@ -52,7 +52,13 @@ export default function MonthGrid({ month, range, lastDate, onSelect }: Props): 
     <View>
       <View aria-hidden style={styles.week}>
         {weeks[0].map(date => (
-          <AppText key={date} variant="micro" tone="secondary" align="center" style={styles.weekday}>
+          <AppText
+            key={date}
+            variant="micro"
+            tone="secondary"
+            align="center"
+            style={styles.weekday}
+          >
             {formatWithPattern(date, 'EEEEE')}
           </AppText>
         ))}

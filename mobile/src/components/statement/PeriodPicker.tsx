@@ -25,9 +25,7 @@ export default function PeriodPicker({ choice, period, onChange }: Props): React
   const { t } = useTranslation('statement');
   const formatters = useFormatters();
   const [isCalendarOpen, setIsCalendarOpen] = useState(false);
-  const tabs = PERIOD_PRESETS.map(value => ({ value,
-    label: t(`periods.${value}`),
-  }));
+  const tabs = PERIOD_PRESETS.map(value => ({ value, label: t(`periods.${value}`) }));
 
   function applyRange(range: StatementPeriod): void {
     setIsCalendarOpen(false);
@@ -45,7 +43,11 @@ export default function PeriodPicker({ choice, period, onChange }: Props): React
         <ListRow
           icon={CalendarDays}
           label={formatPeriod(period, formatters)}
-          trailing={<AppText variant="label" tone="gold">{t('calendar.open')}</AppText>}
+          trailing={
+            <AppText variant="label" tone="gold">
+              {t('calendar.open')}
+            </AppText>
+          }
           onPress={() => setIsCalendarOpen(true)}
         />
       </Card>

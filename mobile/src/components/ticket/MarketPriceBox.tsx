@@ -17,7 +17,9 @@ export default function MarketPriceBox(): ReactElement {
           {t('marketPrice')}
         </AppText>
       </View>
-<AppText variant="caption" tone="secondary">{t('marketPriceHint')}</AppText>
+      <AppText variant="caption" tone="secondary">
+        {t('marketPriceHint')}
+      </AppText>
     </View>
   );
 }

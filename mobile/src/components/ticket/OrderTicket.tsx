@@ -1,4 +1,10 @@
-import { type Contract, ORDER_TYPES, type OrderContext, type OrderType, wouldFillAtOnce } from '@phusa/core';
+import {
+  type Contract,
+  ORDER_TYPES,
+  type OrderContext,
+  type OrderType,
+  wouldFillAtOnce,
+} from '@phusa/core';
 import { type ReactElement, useEffect } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -28,8 +34,6 @@ type Props = {
   /** Receives the segment of the Trade tab in which the result will show. */
   onPlaced: (segment: TradeSegment) => void;
 };
-
-
 
 const TYPE_TERMS: Record<OrderType, GlossaryTerm> = {
   Market: 'marketOrder',
@@ -64,12 +68,19 @@ export default function OrderTicket({
 
   return (
     <FormProvider {...form}>
-      <Screen hasPrices isFooterShrinkable
+      <Screen
+        hasPrices
+        isFooterShrinkable
         header={
           <ScreenHeader
             title={contract.symbol}
             subtitle={formatContractName(contract)}
-            onBack={onBack} actions={<View style={styles.term}><TermLabel term={TYPE_TERMS[ticket.values.type]} /></View>}
+            onBack={onBack}
+            actions={
+              <View style={styles.term}>
+                <TermLabel term={TYPE_TERMS[ticket.values.type]} />
+              </View>
+            }
           />
         }
         footer={<TicketFooter ticket={ticket} submission={submission} />}
@@ -89,7 +100,7 @@ export default function OrderTicket({
             <Card style={styles.book}>
               <OrderBook
                 contract={contract}
-                
+
                 onPressPrice={ticket.applyBookPrice}
               />
             </Card>

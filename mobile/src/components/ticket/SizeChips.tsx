@@ -15,16 +15,16 @@ export default function SizeChips({ maxQty, value, onChange }: Props): ReactElem
   const quantities = PERCENTS.map(percent => Math.floor((maxQty * percent) / 100));
   const selectedIndex = quantities.lastIndexOf(Number(value));
   const chips = quantities.map((qty, index) => (
-        <Chip
-          key={PERCENTS[index]}
-          role="radio"
-          label={`${PERCENTS[index]}%`}
-          isSelected={qty > 0 && index === selectedIndex}
-          isDisabled={qty === 0}
-          onPress={() => onChange(String(qty))}
-          style={styles.chip}
-        />
-));
+    <Chip
+      key={PERCENTS[index]}
+      role="radio"
+      label={`${PERCENTS[index]}%`}
+      isSelected={qty > 0 && index === selectedIndex}
+      isDisabled={qty === 0}
+      onPress={() => onChange(String(qty))}
+      style={styles.chip}
+    />
+  ));
   // The chips wrap in pairs when large text leaves no room for four.
   return (
     <View role="radiogroup" aria-label={t('sizeShortcuts')} style={styles.row}>

@@ -20,7 +20,6 @@ export default function TicketFacts({ ticket }: Props): ReactElement {
   });
   return (
     <Card style={styles.card}>
-      
       <FactRow testID="order-fee" label={t('fee')} value={formatVnd(margin?.feeVnd ?? null)} />
       {terms && margin && wouldFillAtOnce(terms, quote) ? (
         <FactRow label={t('spreadCost')} value={formatVnd(margin.spreadLossVnd)} />
@@ -41,7 +40,6 @@ export default function TicketFacts({ ticket }: Props): ReactElement {
       {margin?.isExit && !ticket.refusal ? (
         <ExitPnlRow terms={terms} position={position} contract={contract} quote={quote} />
       ) : null}
-      
     </Card>
   );
 }

@@ -13,7 +13,6 @@ import type { Ticket } from './useTicket';
 
 type Props = { ticket: Ticket };
 
-
 /** The column beside the book. */
 export default function TicketFields({ ticket }: Props): ReactElement {
   const { t } = useTranslation(['ticket', 'common']);
@@ -49,9 +48,6 @@ export default function TicketFields({ ticket }: Props): ReactElement {
         />
       ) : null}
       <TicketFigures ticket={ticket} />
-      
     </>
   );
 }
-
-

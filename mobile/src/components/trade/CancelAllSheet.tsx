@@ -13,7 +13,7 @@ export default function CancelAllSheet({ onClose }: Props): ReactElement {
       title={t('cancelAll.title')}
       message={t('cancelAll.message')}
       confirmLabel={t('cancelAll.confirm')}
-      
+
       isBusy={cancelAll.isPending}
       error={cancelAll.error}
       onConfirm={() => cancelAll.mutate({}, { onSuccess: onClose })}

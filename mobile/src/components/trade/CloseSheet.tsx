@@ -69,7 +69,9 @@ export default function CloseSheet({ position, onClose }: Props): ReactElement {
 
   const footer = (
     <>
-      {submission.earlierOrders.map(entry => <UnconfirmedOrderNotice key={entry.id} entry={entry} />)}
+      {submission.earlierOrders.map(entry => (
+        <UnconfirmedOrderNotice key={entry.id} entry={entry} />
+      ))}
       <CommandError
         connectionError={connectionError}
         previewRefusal={refusal}

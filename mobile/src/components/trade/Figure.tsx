@@ -44,7 +44,11 @@ export default function Figure({
     </>
   );
   return term ? (
-    <TermButton term={term} accessibilityHint={t('explain', { term: label })} style={styles.shrinking}>
+    <TermButton
+      term={term}
+      accessibilityHint={t('explain', { term: label })}
+      style={styles.shrinking}
+    >
       {content}
     </TermButton>
   ) : (

@@ -43,7 +43,7 @@ export default function OpenOrderList(): ReactElement {
   );
 
   const toolbar = (
-    <Row isSpread >
+    <Row isSpread>
       <AppText variant="caption" tone="secondary" style={styles.hint}>
         {t('order.swipeHint')}
       </AppText>
@@ -105,7 +105,6 @@ function compareOrders(first: Order, second: Order): number {
 }
 
 const styles = StyleSheet.create({
-  
   hint: { flex: 1, paddingVertical: spacing.xs },
   failure: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
 });

@@ -38,12 +38,14 @@ export default function PortfolioSummary({ onCloseAll }: Props): ReactElement {
       </Row>
       <Row isSpread isWrapping>
         <Figure
-          term="freeMargin" label={t('glossary:terms.freeMargin.title')}
+          term="freeMargin"
+          label={t('glossary:terms.freeMargin.title')}
           value={formatVnd(valuation?.freeMarginVnd ?? null)}
         />
         <Figure
           align="right"
-          term="marginRatio" label={t('glossary:terms.marginRatio.title')}
+          term="marginRatio"
+          label={t('glossary:terms.marginRatio.title')}
           value={formatPercent(marginRatio === null ? null : marginRatio * 100, { decimals: 1 })}
         />
       </Row>

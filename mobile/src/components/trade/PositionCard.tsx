@@ -1,4 +1,10 @@
-import { type Contract, getClosingSide, getMarginCallPrice, getMarginShortfall, getMarkPrice } from '@phusa/core';
+import {
+  type Contract,
+  getClosingSide,
+  getMarginCallPrice,
+  getMarginShortfall,
+  getMarkPrice,
+} from '@phusa/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -55,7 +61,12 @@ export default function PositionCard({ position, onProtect, onClose }: Props): R
       {protection ? <ProtectionTags position={position} protection={protection} /> : null}
       <ExpiryNotice position={position} />
       <Row>
-        <Button label={t('position.protect')} onPress={onProtect} {...buttonProps} isDisabled={!isOnline || !protection} />
+        <Button
+          label={t('position.protect')}
+          onPress={onProtect}
+          {...buttonProps}
+          isDisabled={!isOnline || !protection}
+        />
         <Button label={t('position.reverse')} onPress={openReverseTicket} {...buttonProps} />
         <Button label={t('position.close')} onPress={onClose} {...buttonProps} />
       </Row>
@@ -83,7 +94,10 @@ function LivePrices({ contract: { symbol, tickSize } }: { contract: Contract }):
         testID="margin-call-price"
         align="right"
         label={t('position.marginCallPrice')}
-        value={isInMarginCall ? t('position.marginCallReached') : formatPrice(marginCallPrice, tickSize)} tone={isInMarginCall ? 'down' : 'main'}
+        value={
+          isInMarginCall ? t('position.marginCallReached') : formatPrice(marginCallPrice, tickSize)
+        }
+        tone={isInMarginCall ? 'down' : 'main'}
       />
     </>
   );

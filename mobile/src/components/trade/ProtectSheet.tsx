@@ -79,9 +79,7 @@ export default function ProtectSheet({ position, onClose }: Props): ReactElement
       />
       <Button
         label={t('common:save')}
-        isDisabled={
-          !triggers || !hasEffect || refusal !== null || connectionError !== null
-        }
+        isDisabled={!triggers || !hasEffect || refusal !== null || connectionError !== null}
         isBusy={protect.isPending}
         onPress={saveLegs}
       />

@@ -11,7 +11,6 @@ type Props = { position: OpenPosition; protection: Protection };
 export default function ProtectionTags({ position, protection }: Props): ReactElement {
   const { t } = useTranslation(['trade', 'common']);
   const { formatPrice } = useFormatters();
-  
 
   function describeExit(order: Order): string {
     const trigger = formatPrice(order.trigger, position.contract.tickSize);

@@ -33,7 +33,9 @@ export default function TransferDetails({ transfer: storedTransfer }: Props): Re
         caption={t(`statusHints.${status}`)}
         badge={<Tag label={t(`statuses.${status}`)} tone={STATUS_TONES[status]} />}
       />
-      {status === 'Requested' || status === 'Processing' ? <WithdrawalProgress status={status} /> : null}
+      {status === 'Requested' || status === 'Processing' ? (
+        <WithdrawalProgress status={status} />
+      ) : null}
       <View>
         <TransferFacts transfer={transfer} />
         <FactRow label={t('facts.createdAt')} value={formatDateTime(createdAt)} />

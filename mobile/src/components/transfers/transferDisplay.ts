@@ -17,7 +17,9 @@ export const STATUS_TONES: Record<TransferStatus, keyof typeof tints> = {
   Cancelled: 'secondary',
 };
 
-export function formatDestination(link: Pick<BankLink, 'bankCode' | 'accountNumberMasked'>): string {
+export function formatDestination(
+  link: Pick<BankLink, 'bankCode' | 'accountNumberMasked'>,
+): string {
   return `${getBankName(link.bankCode)} ${link.accountNumberMasked}`;
 }
 

@@ -71,7 +71,6 @@ export const vi: typeof en = {
   signOut: {
     action: 'Đăng xuất',
     title: 'Đăng xuất khỏi điện thoại này?',
-    message:
-      'Vị thế vẫn mở và các lệnh chờ vẫn có hiệu lực. Bạn sẽ cần mã SMS để đăng nhập lại.',
+    message: 'Vị thế vẫn mở và các lệnh chờ vẫn có hiệu lực. Bạn sẽ cần mã SMS để đăng nhập lại.',
   },
 };

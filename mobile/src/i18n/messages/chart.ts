@@ -95,8 +95,8 @@ export const vi: typeof en = {
   },
   lines: {
     long: 'Vị thế mua {{qty}}',
-short: 'Vị thế bán {{qty}}',
-alert: 'Cảnh báo',
+    short: 'Vị thế bán {{qty}}',
+    alert: 'Cảnh báo',
   },
   amend: {
     title: 'Sửa lệnh {{symbol}}',

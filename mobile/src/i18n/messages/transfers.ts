@@ -90,7 +90,11 @@ export const en = {
     title: 'Transfers',
     open: 'Transfer history',
     filters: { All: 'All', Deposit: 'Deposits', Withdraw: 'Withdrawals' },
-    emptyTitles: { All: 'No transfers yet', Deposit: 'No deposits yet', Withdraw: 'No withdrawals yet' },
+    emptyTitles: {
+      All: 'No transfers yet',
+      Deposit: 'No deposits yet',
+      Withdraw: 'No withdrawals yet',
+    },
     emptyHint: 'Your deposits and withdrawals will be listed here with their status.',
   },
 };
@@ -100,7 +104,8 @@ export const vi: typeof en = {
   amountProblems: {
     Empty: 'Hãy nhập số tiền.',
     NotANumber: 'Hãy nhập số tiền bằng chữ số, ví dụ 6.000.000.',
-    Ambiguous: 'Số này có thể hiểu theo nhiều cách. Hãy nhập số đồng chẵn, không có phần thập phân.',
+    Ambiguous:
+      'Số này có thể hiểu theo nhiều cách. Hãy nhập số đồng chẵn, không có phần thập phân.',
     OutOfRange: 'Hãy nhập số tiền từ 1 ₫ đến {{maxVnd, vnd}}.',
   },
   kinds: { Deposit: 'Nộp tiền', Withdraw: 'Rút tiền' },
@@ -187,7 +192,11 @@ export const vi: typeof en = {
     title: 'Lịch sử nộp rút',
     open: 'Lịch sử nộp rút',
     filters: { All: 'Tất cả', Deposit: 'Nộp tiền', Withdraw: 'Rút tiền' },
-    emptyTitles: { All: 'Chưa có khoản nộp, rút nào', Deposit: 'Chưa có khoản nộp nào', Withdraw: 'Chưa có khoản rút nào' },
+    emptyTitles: {
+      All: 'Chưa có khoản nộp, rút nào',
+      Deposit: 'Chưa có khoản nộp nào',
+      Withdraw: 'Chưa có khoản rút nào',
+    },
     emptyHint: 'Các khoản nộp, rút và trạng thái của chúng sẽ hiện ở đây.',
   },
 };

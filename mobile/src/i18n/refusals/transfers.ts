@@ -22,6 +22,5 @@ export const vi: typeof en = {
   BankLinkTooNew:
     'Để bảo vệ bạn, tài khoản mới liên kết này chỉ nhận tiền từ {{usableAt, timestamp}}.',
   NotCancellable: 'Yêu cầu rút tiền này đã được xử lý nên không thể hủy.',
-  StatementTooLarge:
-    'Kỳ này có nhiều dòng hơn giới hạn của một tệp. Hãy chọn kỳ ngắn hơn.',
+  StatementTooLarge: 'Kỳ này có nhiều dòng hơn giới hạn của một tệp. Hãy chọn kỳ ngắn hơn.',
 };

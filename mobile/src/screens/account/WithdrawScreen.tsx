@@ -14,7 +14,10 @@ import Screen from '../../components/common/Screen';
 import TransferDetails from '../../components/transfers/TransferDetails';
 import TransferHeader from '../../components/transfers/TransferHeader';
 import VerificationGate from '../../components/transfers/VerificationGate';
-import WithdrawalForm, { type WithdrawalDraft, type WithdrawalFields } from '../../components/transfers/WithdrawalForm';
+import WithdrawalForm, {
+  type WithdrawalDraft,
+  type WithdrawalFields,
+} from '../../components/transfers/WithdrawalForm';
 import WithdrawalOtpSheet from '../../components/transfers/WithdrawalOtpSheet';
 import { useRootNavigation } from '../../navigation/useRootNavigation';
 import { useAccount } from '../../store/portfolio';

@@ -69,9 +69,7 @@ export default function ArticleScreen({
         {article.title}
       </AppText>
       <Row isWrapping>
-        <AppText variant="label">
-          {article.authorRole}
-        </AppText>
+        <AppText variant="label">{article.authorRole}</AppText>
         <AppText variant="caption" tone="secondary">
           {formatDateTime(article.publishedAt ?? article.updatedAt)}
         </AppText>

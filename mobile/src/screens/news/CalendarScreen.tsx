@@ -48,13 +48,13 @@ export default function CalendarScreen({ navigation }: RootScreenProps<'Calendar
         <Card key={day} title={day} gap="md">
           {entries.map(entry => (
             <Row key={entry.id} accessible gap="md" style={styles.entry}>
-              <AppText variant="price">
-                {formatTime(entry.scheduledAt)}
-              </AppText>
-              <View style={styles.report}><AppText weight="medium">
-                {locale === 'vi' ? entry.titleVi : entry.title}
-              </AppText>
-              <AppText variant="caption" tone="secondary">{entry.publisher}</AppText></View>
+              <AppText variant="price">{formatTime(entry.scheduledAt)}</AppText>
+              <View style={styles.report}>
+                <AppText weight="medium">{locale === 'vi' ? entry.titleVi : entry.title}</AppText>
+                <AppText variant="caption" tone="secondary">
+                  {entry.publisher}
+                </AppText>
+              </View>
             </Row>
           ))}
         </Card>
@@ -65,5 +65,5 @@ export default function CalendarScreen({ navigation }: RootScreenProps<'Calendar
 
 const styles = StyleSheet.create({
   entry: { alignItems: 'flex-start' },
-report: { flex: 1 },
+  report: { flex: 1 },
 });

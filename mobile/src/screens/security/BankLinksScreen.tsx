@@ -77,7 +77,7 @@ function RemoveLinkSheet({ link, onClose }: { link: BankLink; onClose: () => voi
       title={t('bankLinks.removeTitle')}
       message={t('bankLinks.removeMessage', { account: describeLink(link) })}
       confirmLabel={t('bankLinks.remove')}
-      
+
       isBusy={removal.isPending}
       error={removal.error}
       onConfirm={() => removal.mutate({ id: link.id }, { onSuccess: onClose })}

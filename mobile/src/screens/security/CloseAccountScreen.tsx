@@ -89,7 +89,7 @@ function CloseAccountSheet({ onClose }: { onClose: () => void }): ReactElement {
       title={t('close.confirmTitle')}
       message={t('close.confirmMessage')}
       confirmLabel={t('close.confirm')}
-      
+
       isBusy={closure.isPending}
       error={closure.error}
       onConfirm={closeAccount}

@@ -65,7 +65,7 @@ function SignOutAllSheet({ onClose }: { onClose: () => void }): ReactElement {
       title={t('signOutAll.title')}
       message={t('signOutAll.message')}
       confirmLabel={t('signOutAll.confirm')}
-      
+
       isBusy={revocation.isPending}
       error={revocation.error}
       onConfirm={() => revocation.mutate({}, { onSuccess: () => signOut('revoked') })}

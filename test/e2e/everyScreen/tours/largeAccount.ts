@@ -19,10 +19,11 @@ const LARGE_CONTRACT = {
 /** Returns a trader who deposited 100 billion đồng, took a profit and is still long 60 lots. */
 export async function createLargeAccount(locale) {
   // Digits are tabular, so the symbol has the same width in every run.
-const productCode = `L${randomInt(100_000, 1_000_000)}`;
-const trader = await createTrader(
+  const productCode = `L${randomInt(100_000, 1_000_000)}`;
+  const trader = await createTrader(
     { locale, fullName: FULL_NAME, balanceVnd: 100_000_000_000 },
-    { ...LARGE_CONTRACT, productCode, symbol: `${productCode}Z99` });
+    { ...LARGE_CONTRACT, productCode, symbol: `${productCode}Z99` },
+  );
   await trader.placeOrder({ qty: 80 });
   await setMarket(trader.contract, { bid: 187.95, ask: 188, last: 188 });
   await trader.placeOrder({ side: 'Sell', qty: 20 });

@@ -79,11 +79,23 @@ export const marketsTour: Tour = {
       landmark: 'news:recommendation.openTicket',
     },
     {
-screen: 'ContractDetail', state: 'not found',
-async open({ page }, { article }) { await getNews(getContext().db).doc(article.id).update({ symbols: ['NONEZ99'] }); await getButton(page, 'NONEZ99').tap(); },
-landmark: 'contract:notFound.title' },
-{
-screen: 'Article', state: 'withdrawn', async open({ goBack }, { article }) { await goBack(); await article.withdraw(); },
+      screen: 'ContractDetail',
+      state: 'not found',
+      async open({ page }, { article }) {
+        await getNews(getContext().db)
+          .doc(article.id)
+          .update({ symbols: ['NONEZ99'] });
+        await getButton(page, 'NONEZ99').tap();
+      },
+      landmark: 'contract:notFound.title',
+    },
+    {
+      screen: 'Article',
+      state: 'withdrawn',
+      async open({ goBack }, { article }) {
+        await goBack();
+        await article.withdraw();
+      },
       landmark: 'news:article.unavailable.title',
     },
     {

@@ -14,7 +14,7 @@ export const onboardingTour: Tour = {
     return { phone: createPhoneNumber(), pageMessages: PAGE_MESSAGES[locale] };
   },
   expectedError: /Secure storage is unavailable/,
-stops: [
+  stops: [
     { screen: 'Welcome', landmark: 'auth:welcome.title', action: 'auth:welcome.signIn' },
     {
       screen: 'Register',
@@ -33,21 +33,21 @@ stops: [
     },
     {
       screen: 'Register',
-state: 'filled in',
-async open({ page, fillField }, { phone }) {
+      state: 'filled in',
+      async open({ page, fillField }, { phone }) {
         await fillField('auth:phone.label', phone);
         await fillField('onboarding:profile.fullName', FULL_NAME);
         await fillField('onboarding:profile.email', 'applicant@example.com');
         for (const consent of await page.getByRole('checkbox').all()) {
           await consent.tap();
         }
-},
-landmark: 'onboarding:profile.fullNameHint',
-},
-{
-screen: 'Otp',
-open: ({ tapButton }) => tapButton('continue'),
-landmark: 'auth:otp.warning',
+      },
+      landmark: 'onboarding:profile.fullNameHint',
+    },
+    {
+      screen: 'Otp',
+      open: ({ tapButton }) => tapButton('continue'),
+      landmark: 'auth:otp.warning',
       action: 'auth:otp.verify',
     },
     {

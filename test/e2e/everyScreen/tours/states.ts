@@ -18,7 +18,10 @@ export const statesTour: Tour = {
     {
       screen: 'Markets',
       state: 'no match',
-      async open({ fillField }, { resumeListeners }) { resumeListeners(); await fillField('markets:search', 'qqqq'); },
+      async open({ fillField }, { resumeListeners }) {
+        resumeListeners();
+        await fillField('markets:search', 'qqqq');
+      },
       landmark: 'markets:empty.search.title',
     },
     {
@@ -43,11 +46,17 @@ export const statesTour: Tour = {
       landmark: 'transfers:history.emptyHint',
     },
     {
-screen: 'Statement', state: 'failed to load',
-async open({ page, goBack, tapButton }) { await page.route(/getStatement/, route => route.abort()); await goBack(); await tapButton('account:actions.Statement'); },
-landmark: 'loadFailed.title' },
-{
-sheet: 'CloseAccountScreen',
+      screen: 'Statement',
+      state: 'failed to load',
+      async open({ page, goBack, tapButton }) {
+        await page.route(/getStatement/, route => route.abort());
+        await goBack();
+        await tapButton('account:actions.Statement');
+      },
+      landmark: 'loadFailed.title',
+    },
+    {
+      sheet: 'CloseAccountScreen',
       async open({ goBack, tapButton }) {
         await goBack();
         await tapButton('account:routes.Security');
