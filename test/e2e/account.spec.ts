@@ -30,7 +30,7 @@ test('the account’s figures follow the market until the eye masks them', async
     await restartApp(page);
     await openAccountTab(page);
     await expect(page.getByTestId('account-marginRatio')).toHaveText('400.0%');
-    await expect(page.getByText('₫').filter({ visible: true })).toHaveCount(0);
+    expect(await page.locator('body').ariaSnapshot()).not.toContain('₫');
     await getButton(page, 'Show amounts').tap();
     await expect(page.getByTestId('account-equity')).toHaveText('12,000,000 ₫');
   });

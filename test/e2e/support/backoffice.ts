@@ -16,10 +16,12 @@ export const test = appTest.extend({
       // The console must show Vietnam time wherever it is opened.
       timezoneId: 'America/Chicago',
     });
+    const closeContext = trackFirestoreListeners(context);
     const page = await context.newPage();
     await provide(page);
-    expect(await page.pageErrors()).toEqual([]);
-    await context.close();
+    const pageErrors = await page.pageErrors();
+    await closeContext();
+    expect(pageErrors).toEqual([]);
   },
 });
 
