@@ -46,7 +46,7 @@ export async function startEmulators(
       FIREBASE_FUNCTIONS_DISCOVERY_OUTPUT_PATH: 'true',
       FUNCTIONS_DISCOVERY_TIMEOUT: '120',
       FUNCTIONS_EMULATOR_PARALLEL: '4',
-      JAVA_TOOL_OPTIONS: process.env.JAVA_TOOL_OPTIONS ?? '-Xmx2g -XX:+UseSerialGC',
+      JAVA_TOOL_OPTIONS: process.env.JAVA_TOOL_OPTIONS ?? '-Xmx4g -XX:+UseSerialGC',
     },
   });
   const logPath = join(options.runDirectory, 'emulators.log');

@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 import { getChromiumLaunchOptions, PHONE_CONTEXT_OPTIONS } from '../support/chromium';
 
@@ -6,7 +7,8 @@ export default defineConfig({
   outputDir: '../../test-results',
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
-  workers: 2,
+  // The emulators need a core of their own, and serve calls one at a time.
+  workers: availableParallelism() >= 4 ? 3 : 2,
   timeout: 180_000,
   expect: { timeout: 30_000 },
   reporter: 'list',

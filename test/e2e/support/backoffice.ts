@@ -2,6 +2,7 @@ import AxeBuilder from '@axe-core/playwright';
 import { getLocalUrl } from '../../../dev/stack/addresses';
 import { getPorts } from '../../support/stack';
 import { createTestUser } from '../../support/users';
+import { trackFirestoreListeners } from './firestoreListeners';
 import { test as appTest, expect } from './fixtures';
 import { enterOtp, getPhoneField } from './signIn';
 
