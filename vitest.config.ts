@@ -27,6 +27,9 @@ export default defineConfig({
           name: 'server',
           include: ['test/{server,rules}/**/*.test.ts'],
           globalSetup: ['test/server/globalSetup.ts'],
+          // Loading the backend once per file would take a third of the run.
+          isolate: false,
+          restoreMocks: true,
           ...emulatorTimeouts,
         },
       },
