@@ -158,11 +158,11 @@ export const vi: typeof en = {
     sections: [
       {
         heading: 'Dữ liệu được thu thập',
-        text: 'Họ tên, số điện thoại, email; số căn cước, ngày sinh, ảnh căn cước và ảnh chân dung; tài khoản ngân hàng; lịch sử lệnh và nạp rút tiền. Ảnh căn cước, thông tin ngân hàng và lịch sử giao dịch là dữ liệu cá nhân nhạy cảm.',
+        text: 'Họ tên, số điện thoại, email; số căn cước, ngày sinh, ảnh căn cước và ảnh chân dung; tài khoản ngân hàng; lịch sử lệnh và nộp rút tiền. Ảnh căn cước, thông tin ngân hàng và lịch sử giao dịch là dữ liệu cá nhân nhạy cảm.',
       },
       {
         heading: 'Mục đích',
-        text: 'Xác minh danh tính, thực hiện lệnh, xử lý nạp rút tiền, cảnh báo ký quỹ và lưu trữ hồ sơ theo quy định của pháp luật. Phusa không bán dữ liệu của bạn và không dùng dữ liệu để quảng cáo.',
+        text: 'Xác minh danh tính, thực hiện lệnh, xử lý nộp rút tiền, cảnh báo ký quỹ và lưu trữ hồ sơ theo quy định của pháp luật. Phusa không bán dữ liệu của bạn và không dùng dữ liệu để quảng cáo.',
       },
       {
         heading: 'Bên nhận dữ liệu',
@@ -176,12 +176,12 @@ export const vi: typeof en = {
   },
   acceptsRisk: {
     summary:
-      'Tôi hiểu hợp đồng tương lai là giao dịch ký quỹ và tôi có thể lỗ nhiều hơn số tiền đã nạp.',
+      'Tôi hiểu hợp đồng tương lai là giao dịch ký quỹ và tôi có thể lỗ nhiều hơn số tiền đã nộp.',
     read: 'Đọc bản công bố rủi ro',
     title: 'Bản công bố rủi ro',
     sections: [
       {
-        heading: 'Khoản lỗ có thể vượt số tiền đã nạp',
+        heading: 'Khoản lỗ có thể vượt số tiền đã nộp',
         text: 'Tiền ký quỹ chỉ bằng một phần nhỏ giá trị hợp đồng, nên giá biến động nhẹ cũng gây lãi hoặc lỗ lớn. Nếu tài khoản bị âm, bạn phải nộp bù phần thiếu.',
       },
       {
